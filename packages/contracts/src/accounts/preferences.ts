@@ -1,0 +1,6 @@
+import type { ReviewFilter } from '../reviews/review';
+
+export interface Preferences {
+  reviewFilter: ReviewFilter;
+  currency: string;
+}

@@ -1,0 +1,42 @@
+/** Where each document lives. All that a person owns is under their profile. */
+export const paths = {
+  profiles: 'profiles',
+  profile: (uid: string): string => `profiles/${uid}`,
+  preferences: (uid: string): string => `profiles/${uid}/settings/preferences`,
+  logs: (uid: string): string => `profiles/${uid}/logs`,
+  log: (uid: string, albumId: string): string => `profiles/${uid}/logs/${albumId}`,
+  reviews: (uid: string): string => `profiles/${uid}/reviews`,
+  review: (uid: string, albumId: string): string => `profiles/${uid}/reviews/${albumId}`,
+  translations: (uid: string, albumId: string): string =>
+    `profiles/${uid}/reviews/${albumId}/translations`,
+  like: (uid: string, authorId: string, albumId: string): string =>
+    `profiles/${uid}/likes/${authorId}_${albumId}`,
+  collections: (uid: string): string => `profiles/${uid}/collections`,
+  collection: (uid: string, id: string): string => `profiles/${uid}/collections/${id}`,
+  collectionItems: (uid: string, id: string): string => `profiles/${uid}/collections/${id}/items`,
+  lists: (uid: string): string => `profiles/${uid}/lists`,
+  queue: (uid: string): string => `profiles/${uid}/queue`,
+  shelf: (uid: string): string => `profiles/${uid}/shelf`,
+  receipt: (uid: string, deviceId: string): string => `profiles/${uid}/receipts/${deviceId}`,
+  saleReports: (uid: string): string => `profiles/${uid}/saleReports`,
+  following: (uid: string): string => `profiles/${uid}/following`,
+  followedArtists: (uid: string): string => `profiles/${uid}/followedArtists`,
+  allowance: (uid: string, action: string): string => `profiles/${uid}/allowances/${action}`,
+
+  albums: 'albums',
+  album: (id: string): string => `albums/${id}`,
+  tracklist: (albumId: string): string => `tracklists/${albumId}`,
+  artists: 'artists',
+  artist: (id: string): string => `artists/${id}`,
+  barcode: (key: string): string => `barcodes/${key}`,
+  exchangeRates: 'exchangeRates/latest',
+  searchIndex: 'searchIndex',
+
+  handle: (handle: string): string => `handles/${handle}`,
+  deletions: 'deletions',
+  deletion: (uid: string): string => `deletions/${uid}`,
+  reports: 'reports',
+  photos: 'media',
+  photo: (key: string): string => `media/${key}`,
+  signInCodes: 'signInCodes',
+} as const;
