@@ -1,0 +1,82 @@
+import {
+  byPosition,
+  entriesPath,
+  headPath,
+  isCollection,
+  paths,
+  type CollectionDetails,
+  type Entry,
+  type List,
+  type ListId,
+  type Stamps,
+} from '@cratefold/contracts';
+import { collection, query, where } from 'firebase/firestore';
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
+
+import type { UserClient } from '../client';
+import { getAll, getOne } from '../shared/read';
+import { watchAll, type Observer, type Unsubscribe } from '../shared/watch';
+
+interface Head extends CollectionDetails, Stamps {
+  id: ListId;
+  revision: number;
+  size: number;
+  updatedAt: number;
+}
+
+/** The revision of each of the member's lists, for one read a list. */
+export function watchRevisions(
+  { db, uid }: UserClient,
+  { next, error }: Observer<Map<ListId, number>>,
+): Unsubscribe {
+  const sources = [paths.collections(uid), paths.lists(uid)];
+  const headsBySource = new Map<string, Head[]>();
+
+  function receive(source: string, heads: Head[]): void {
+    headsBySource.set(source, heads);
+    if (headsBySource.size < sources.length) return;
+    next(new Map([...headsBySource.values()].flat().map((head) => [head.id, head.revision])));
+  }
+
+  const stops = sources.map((source) =>
+    watchAll<Head>(collection(db, source), { next: (heads) => receive(source, heads), error }),
+  );
+  return () => stops.forEach((stop) => stop());
+}
+
+/** The server's list, or undefined if it has none. Reads only what has changed since the copy. */
+export async function pullList(
+  client: UserClient,
+  listId: ListId,
+  copy?: List,
+): Promise<List | undefined> {
+  const head = await getOne<Head>(client, headPath(client.uid, listId));
+  if (!head) return undefined;
+  if (copy && head.revision <= copy.revision) return copy;
+
+  const details = pick(head, [
+    'name',
+    'description',
+    'isPublic',
+    'isRanked',
+    'addedAt',
+    'editedAt',
+  ]);
+  return {
+    revision: head.revision,
+    updatedAt: head.updatedAt,
+    details: isCollection(listId) ? details : null,
+    entries: (await pullEntries(client, head, copy)).sort(byPosition),
+  };
+}
+
+async function pullEntries({ db, uid }: UserClient, head: Head, copy?: List): Promise<Entry[]> {
+  const entries = collection(db, entriesPath(uid, head.id));
+  if (!copy) return getAll(entries);
+
+  const changed = await getAll<Entry>(query(entries, where('revision', '>', copy.revision)));
+  const merged = uniqBy([...changed, ...copy.entries], 'id');
+  // A removal leaves nothing to find, so it shows only as a list that is too long.
+  return merged.length === head.size ? merged : getAll(entries);
+}
