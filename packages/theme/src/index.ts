@@ -1,0 +1,2 @@
+export * from './sleeves';
+export * from './tokens';
