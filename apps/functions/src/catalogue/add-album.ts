@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   barcodeDigits,
   nameKey,
@@ -27,8 +29,12 @@ export async function addAlbum(
   await spendAllowance(db, uid, 'albums');
   await requireOwnCover(db, uid, input.coverKey);
   const barcode = barcodeReference(db, input.barcode);
+  const id = sha256(input.requestId ?? randomUUID()).slice(0, 20);
 
   return memberTransaction(db, uid, async (transaction) => {
+    const earlierTry = await transaction.get(db.doc(paths.album(id)));
+    if (earlierTry.exists) return { outcome: 'added', albumId: id };
+
     const known = barcode && (await transaction.get(barcode));
     if (known?.exists) return { outcome: 'knownBarcode', albumId: known.get('albumId') };
 
@@ -36,7 +42,6 @@ export async function addAlbum(
     if (namesakeId) return { outcome: 'namesake', albumId: namesakeId };
 
     const artist = await findOrAddArtist(db, transaction, input.artist);
-    const { id } = db.collection(paths.albums).doc();
     const album = newAlbum({
       source: 'manual',
       sourceId: null,

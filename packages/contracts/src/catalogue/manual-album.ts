@@ -34,6 +34,8 @@ export const manualAlbumInput = fields({
       parseTracklist(lines).every((track) => track.title.length <= LIMITS.title),
     ),
   coverKey: id().nullable().default(null),
+  /** The same for each try of one form, so that a try after a lost reply adds no second album. */
+  requestId: id().nullable().default(null),
   /** The member has seen the album of the same title and artist, and says that this is another. */
   allowNamesake: boolean().typeError('${path} must be true or false').default(false),
 });

@@ -26,7 +26,6 @@ export const CONDITION_NAMES: Record<Condition, string> = {
 };
 
 export type OwnedItemFields = {
-  albumId: string;
   format: Format;
   condition: Condition;
   pressingNotes: string;

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { array, type InferType } from 'yup';
 
 import { choice, fields, id } from '../input';

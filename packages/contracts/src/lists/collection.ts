@@ -1,4 +1,4 @@
-import { boolean } from 'yup';
+import { boolean, type ObjectSchema } from 'yup';
 
 import { fields, text, textUpTo } from '../input';
 import { LIMITS } from '../limits';
@@ -38,5 +38,11 @@ export const collectionInput = fields({
 });
 
 export const collectionNameInput = fields({ name });
+
+export function positionInput(size: number): ObjectSchema<{ position: string }> {
+  const isInList = (typed: string): boolean =>
+    /^\d+$/.test(typed) && Number(typed) >= 1 && Number(typed) <= size;
+  return fields({ position: text().test('inList', `A whole number from 1 to ${size}`, isInList) });
+}
 
 export const albumNoteInput = fields({ note: textUpTo(LIMITS.albumNote) });

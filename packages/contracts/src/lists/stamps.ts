@@ -1,3 +1,5 @@
+import pickBy from 'lodash/pickBy';
+
 export type Fields = Record<string, string | boolean | null>;
 
 /** When a record and each of its fields were last set, in milliseconds by the editor's clock. */
@@ -5,6 +7,14 @@ export interface Stamps {
   addedAt: number;
   /** A field that is missing here has not changed since `addedAt`. */
   editedAt: Record<string, number>;
+}
+
+/** An edit holds only these, so that it cannot undo a change to another field made elsewhere. */
+export function changedFields<Values extends Fields>(
+  before: Values,
+  after: Values,
+): Partial<Values> & Fields {
+  return pickBy(after, (value, field) => value !== before[field]) as Partial<Values> & Fields;
 }
 
 export function stampOf(record: Stamps, field: string): number {

@@ -9,6 +9,7 @@ import { Text } from '../text';
 
 interface ToastOptions {
   tone?: 'accent' | 'danger';
+  staysUntilRead?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -18,6 +19,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     type: 'card',
     text1: message,
     props: options,
+    autoHide: !options.staysUntilRead,
     visibilityTime: needsTime ? 7000 : 3000,
   });
   AccessibilityInfo.announceForAccessibility(message);
@@ -29,10 +31,11 @@ function ToastCard({
   hide,
   isVisible,
 }: ToastConfigParams<ToastOptions>): ReactElement {
-  const { tone = 'accent', action } = props;
+  const { tone = 'accent', action, staysUntilRead } = props;
   return (
     <View aria-hidden={!isVisible} style={[styles.card, { borderLeftColor: colors[tone] }]}>
       <Text style={styles.message}>{text1}</Text>
+      {staysUntilRead && <Button tone="ghost" label="OK" onPress={hide} />}
       {action && (
         <Button
           tone="ghost"

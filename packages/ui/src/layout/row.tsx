@@ -13,6 +13,8 @@ export interface RowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Under the subtitle. */
   detail?: ReactNode;
+  /** At the right, inside the touch area. */
+  end?: ReactNode;
   /** Outside the row's own touch area, so it can hold buttons. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -25,6 +27,7 @@ export function Row({
   spoken,
   leading,
   detail,
+  end,
   trailing,
   ...touchable
 }: RowProps): ReactElement {
@@ -48,6 +51,7 @@ export function Row({
           ) : null}
           {detail}
         </View>
+        {end}
       </Touchable>
       {trailing}
     </View>

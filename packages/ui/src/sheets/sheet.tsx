@@ -5,41 +5,58 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
+import { Notice } from '../feedback/notice';
 import { Text } from '../text';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
+  /** Closing then asks first, and a stray swipe or tap outside does not close it. */
+  hasUnsaved?: boolean;
   onClose: () => void;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.7} />;
+const DIMMING = { appearsOnIndex: 0, disappearsOnIndex: -1, opacity: 0.7 };
+
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...DIMMING} />;
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...DIMMING} pressBehavior="none" />;
 }
 
 /** Open for as long as it is rendered. Its content is drawn outside the screen's navigation context. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, hasUnsaved, onClose, children }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [isAsking, setIsAsking] = useState(false);
+  const askToClose = (): void => (hasUnsaved ? setIsAsking(true) : onClose());
+  const onBack = useEffectEvent(askToClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modal.current?.present();
-  }, []);
-
-  useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      onBack();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <BottomSheetModal
@@ -49,7 +66,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       stackBehavior="push"
       accessible={false}
       topInset={top + space.section}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsaved}
+      backdropComponent={hasUnsaved ? InertBackdrop : ClosingBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -63,8 +81,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
-            <IconButton bare icon="close" label="Close" onPress={onClose} />
+            <IconButton bare icon="close" label="Close" onPress={askToClose} />
           </View>
+          {isAsking && hasUnsaved && (
+            <Notice text="What you typed is not saved.">
+              <Button tone="ghost" label="Discard" onPress={onClose} />
+            </Notice>
+          )}
           {children}
         </View>
       </BottomSheetScrollView>

@@ -1,0 +1,2 @@
+export { SessionProvider, useSession, useSessionStore } from './SessionProvider';
+export type { Session } from './SessionStore';

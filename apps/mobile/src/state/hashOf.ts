@@ -1,0 +1,8 @@
+/** A stable number for a text (FNV-1a). Stored data is laid out by it, so it must not change. */
+export function hashOf(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
