@@ -1,0 +1,3 @@
+export { AlbumScreen } from './screens/AlbumScreen';
+export { TracklistScreen } from './screens/TracklistScreen';
+export { TrackScreen } from './screens/TrackScreen';

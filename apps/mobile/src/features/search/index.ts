@@ -1,0 +1,3 @@
+export { useAlbumSearch } from './hooks/useAlbumSearch';
+export { SearchScreen } from './screens/SearchScreen';
+export { SearchNotices } from './components/SearchNotices';
