@@ -1,0 +1,64 @@
+import type { Collection } from '@cratefold/contracts';
+import { space } from '@cratefold/theme';
+import { Button, Sheet } from '@cratefold/ui';
+import sortBy from 'lodash/sortBy';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMembership } from '../hooks/useMembership';
+import { useMyCollections } from '../hooks/useMyCollections';
+import { CollectionRow } from './CollectionRow';
+import { NameForm } from './NameForm';
+
+export function AddToCollectionSheet({
+  albumId,
+  onClose,
+}: {
+  albumId: string;
+  onClose: () => void;
+}): ReactElement {
+  const collections = useMyCollections();
+  const [isNaming, setIsNaming] = useState(false);
+  // Ticking a collection makes it the last changed, and its row must not jump from under the thumb.
+  const [openingOrder] = useState(() => collections.map(({ id }) => id));
+
+  return (
+    <Sheet title={isNaming ? 'New collection' : 'Add to collection'} onClose={onClose}>
+      {isNaming ? (
+        <NameForm
+          albumIds={[albumId]}
+          submitLabel="Create and add"
+          onCreated={() => setIsNaming(false)}
+        />
+      ) : (
+        <>
+          <Button
+            tone="secondary"
+            icon="add"
+            label="New collection"
+            onPress={() => setIsNaming(true)}
+          />
+          <View style={styles.rows}>
+            {sortBy(collections, ({ id }) => openingOrder.indexOf(id)).map((collection) => (
+              <TickRow key={collection.id} collection={collection} albumId={albumId} />
+            ))}
+          </View>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function TickRow({
+  collection,
+  albumId,
+}: {
+  collection: Collection;
+  albumId: string;
+}): ReactElement {
+  return <CollectionRow collection={collection} {...useMembership(collection.id, albumId)} />;
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -space.gutter },
+});
