@@ -1,0 +1,62 @@
+import { isFollowing, isFollowingArtist, setFollowing, setFollowingArtist } from '@cratefold/api';
+import { Button } from '@cratefold/ui';
+import { useQueryClient } from '@tanstack/react-query';
+import union from 'lodash/union';
+import without from 'lodash/without';
+import type { ReactElement } from 'react';
+
+import { useToggle, type Toggle } from '@/hooks/useToggle';
+import { useMember } from '@/member';
+
+import { followeesQuery } from '../followeesQuery';
+
+export function FollowMemberButton({ uid }: { uid: string }): ReactElement {
+  const { client } = useMember();
+  const queries = useQueryClient();
+
+  async function change(isOn: boolean): Promise<void> {
+    await setFollowing(client, uid, isOn);
+    queries.setQueryData<string[]>(
+      followeesQuery(client).queryKey,
+      (ids) => ids && (isOn ? union(ids, [uid]) : without(ids, uid)),
+    );
+    void queries.invalidateQueries({ queryKey: ['follows'] });
+    void queries.invalidateQueries({ queryKey: ['albumReviews'] });
+  }
+  return (
+    <FollowButton
+      follow={useToggle(['isFollowing', uid], () => isFollowing(client, uid), change)}
+    />
+  );
+}
+
+export function FollowArtistButton({ artistId }: { artistId: string }): ReactElement {
+  const { client } = useMember();
+  const queries = useQueryClient();
+
+  async function change(isOn: boolean): Promise<void> {
+    await setFollowingArtist(client, artistId, isOn);
+    void queries.invalidateQueries({ queryKey: ['follows'] });
+  }
+  return (
+    <FollowButton
+      follow={useToggle(
+        ['isFollowingArtist', artistId],
+        () => isFollowingArtist(client, artistId),
+        change,
+      )}
+    />
+  );
+}
+
+function FollowButton({ follow }: { follow: Toggle }): ReactElement {
+  return (
+    <Button
+      tone={follow.isOn ? 'secondary' : 'primary'}
+      icon={follow.isOn ? 'checkmark' : 'add'}
+      label={follow.isOn ? 'Following' : 'Follow'}
+      busy={follow.isBusy}
+      onPress={follow.flip}
+    />
+  );
+}

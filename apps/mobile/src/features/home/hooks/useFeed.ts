@@ -1,0 +1,30 @@
+import { watchFeed, type Feed } from '@cratefold/api';
+import type { Review } from '@cratefold/contracts';
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { followeesQuery } from '@/features/follows';
+import type { RemoteList } from '@/hooks/remote';
+import { useLive } from '@/hooks/useLive';
+import { useMember } from '@/member';
+
+export function useFeed(): RemoteList<Review> & { followsAnyone: boolean } {
+  const { client } = useMember();
+  const followees = useQuery(followeesQuery(client));
+  const ids = followees.data;
+  const feed = useLive<Feed>(String(ids), (observer) => ids && watchFeed(client, ids, observer));
+  const more = useMutation({ mutationFn: async () => feed.data?.loadMore?.() });
+
+  async function refetch(): Promise<void> {
+    more.reset();
+    await followees.refetch();
+    feed.refetch();
+  }
+
+  return {
+    data: feed.data?.reviews,
+    error: followees.error ?? feed.error ?? more.error,
+    refetch,
+    loadMore: feed.data?.loadMore ? () => more.isPending || more.mutate() : null,
+    followsAnyone: Boolean(ids?.length),
+  };
+}

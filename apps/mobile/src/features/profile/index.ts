@@ -1,0 +1,2 @@
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { MyProfileScreen, ProfileScreen } from './screens/ProfileScreen';
