@@ -1,0 +1,1 @@
+export { ManualAddScreen } from './screens/ManualAddScreen';

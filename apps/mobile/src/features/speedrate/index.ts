@@ -1,0 +1,1 @@
+export { SpeedrateScreen } from './screens/SpeedrateScreen';
