@@ -19,30 +19,30 @@ export function parseTracklist(pasted: string): Track[] {
     .split(/[\r\n]+/)
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter((line) => line !== '' && !SIDE_HEADING.test(line));
-  const names = lines.map((line) => line.replace(DURATION, ''));
-  const hasBareNumbers = countsUpFromOne(names);
+  const hasBareNumbers = countsUpFromOne(lines);
+  const unnumbered = lines.map((line) => withoutNumber(line, hasBareNumbers));
 
-  return names.map((name, index) => ({
+  return unnumbered.map((line, index) => ({
     position: index + 1,
-    title: withoutNumber(name, hasBareNumbers),
-    durationS: secondsAtEndOf(lines[index] ?? ''),
+    title: line.replace(DURATION, ''),
+    durationS: secondsAtEndOf(line),
     previewUrl: null,
     sourceId: null,
   }));
 }
 
 /** "99 Problems" starts with a number too, so a bare one counts only when every line is in step. */
-function countsUpFromOne(names: string[]): boolean {
-  const numbers = names.map((name) => Number(BARE_NUMBER.exec(name)?.[1]));
+function countsUpFromOne(lines: string[]): boolean {
+  const numbers = lines.map((line) => Number(BARE_NUMBER.exec(line)?.[1]));
   const isInStep = (number: number, index: number): boolean =>
     number === 1 || number - 1 === numbers[index - 1];
-  return names.length > 1 && numbers.every(isInStep);
+  return lines.length > 1 && numbers.every(isInStep);
 }
 
-function withoutNumber(name: string, hasBareNumbers: boolean): string {
+function withoutNumber(line: string, hasBareNumbers: boolean): string {
   const forms = [PUNCTUATED_NUMBER, hasBareNumbers ? BARE_NUMBER : SIDE_OR_PADDED_NUMBER];
-  const form = forms.find((candidate) => candidate.test(name));
-  return form ? name.replace(form, '') : name;
+  const form = forms.find((candidate) => candidate.test(line));
+  return form ? line.replace(form, '') : line;
 }
 
 function secondsAtEndOf(line: string): number | null {
