@@ -15,10 +15,10 @@ export function useToggle(
   set: (isOn: boolean) => Promise<void>,
 ): Toggle {
   const queries = useQueryClient();
-  const { data: isOn = false, isLoading } = useQuery({ queryKey, queryFn: get });
+  const { data: isOn = false } = useQuery({ queryKey, queryFn: get });
   const change = useAction(async (wanted: boolean) => {
     await set(wanted);
     queries.setQueryData(queryKey, wanted);
   });
-  return { isOn, isBusy: isLoading || change.isRunning, flip: () => change.run(!isOn) };
+  return { isOn, isBusy: change.isRunning, flip: () => change.run(!isOn) };
 }

@@ -11,12 +11,14 @@ import {
   type UserClient,
 } from '@cratefold/api';
 import type { Edit, ListId } from '@cratefold/contracts';
+import chunk from 'lodash/chunk';
 
 import { describeEdit } from './describeEdit';
 import { DEVICE_WRITE_FAILED, type Library } from './Library';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
+const PULLS_AT_ONCE = 10;
 
 interface SyncOptions {
   client: UserClient;
@@ -111,11 +113,13 @@ export class LibrarySync {
       ([listId, revision]) => revision > (copies.get(listId)?.revision ?? 0),
     );
     const missing = [...copies].filter(([listId]) => !revisions.has(listId));
-    const pulls = [...newer, ...missing].map(async ([listId]) => {
-      const list = await pullList(client, listId, copies.get(listId));
-      await this.onDevice(library.accept(listId, list));
-    });
-    await Promise.all(pulls).finally(() => Promise.allSettled(pulls));
+    for (const some of chunk([...newer, ...missing], PULLS_AT_ONCE)) {
+      const pulls = some.map(async ([listId]) => {
+        const list = await pullList(client, listId, copies.get(listId));
+        await this.onDevice(library.accept(listId, list));
+      });
+      await Promise.all(pulls).finally(() => Promise.allSettled(pulls));
+    }
     await this.onDevice(library.markSynced());
     this.options.afterPull().catch(() => this.reconnectLater());
   }

@@ -15,6 +15,7 @@ import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import type { UserClient } from '../client';
+import { WHOLE_LIST_SECONDS } from '../shared/deadline';
 import { getAll, getOne } from '../shared/read';
 import { watchAll, type Observer, type Unsubscribe } from '../shared/watch';
 
@@ -73,10 +74,13 @@ export async function pullList(
 
 async function pullEntries({ db, uid }: UserClient, head: Head, copy?: List): Promise<Entry[]> {
   const entries = collection(db, entriesPath(uid, head.id));
-  if (!copy) return getAll(entries);
+  if (!copy) return getAll(entries, WHOLE_LIST_SECONDS);
 
-  const changed = await getAll<Entry>(query(entries, where('revision', '>', copy.revision)));
+  const changed = await getAll<Entry>(
+    query(entries, where('revision', '>', copy.revision)),
+    WHOLE_LIST_SECONDS,
+  );
   const merged = uniqBy([...changed, ...copy.entries], 'id');
   // A removal leaves nothing to find, so it shows only as a list that is too long.
-  return merged.length === head.size ? merged : getAll(entries);
+  return merged.length === head.size ? merged : getAll(entries, WHOLE_LIST_SECONDS);
 }

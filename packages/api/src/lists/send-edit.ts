@@ -14,6 +14,7 @@ import { doc, serverTimestamp, type Transaction } from 'firebase/firestore';
 
 import type { UserClient } from '../client';
 import { Refusal } from '../errors';
+import { WHOLE_LIST_SECONDS } from '../shared/deadline';
 import { write } from '../shared/write';
 import { pullList } from './pull-list';
 
@@ -29,8 +30,10 @@ export async function sendEdit(
   edit: Edit,
   copy: List | undefined,
 ): Promise<List | undefined> {
-  const outcome = await write(client, (transaction) =>
-    tryEdit(client, transaction, { deviceId, edit, copy }),
+  const outcome = await write(
+    client,
+    (transaction) => tryEdit(client, transaction, { deviceId, edit, copy }),
+    WHOLE_LIST_SECONDS,
   );
   if (outcome !== STALE) return outcome;
   return sendEdit(client, deviceId, edit, await pullList(client, edit.listId, copy));

@@ -1,7 +1,6 @@
 import { LIMITS, MOST_IN_VALUES, type ReviewFilter } from '@cratefold/contracts';
 import {
   collectionGroup,
-  getDocsFromServer,
   orderBy,
   query,
   where,
@@ -12,7 +11,7 @@ import {
 import chunk from 'lodash/chunk';
 
 import type { Client } from '../client';
-import { pageQuery, type Cursor } from '../shared/read';
+import { getSnapshots, pageQuery, type Cursor } from '../shared/read';
 
 type Sort = ReviewFilter['sort'];
 
@@ -75,9 +74,6 @@ export async function getMergedPage(
   sort: Sort,
   after: Cursor | null,
 ): Promise<QueryDocumentSnapshot[]> {
-  const replies = await Promise.all(queries.map((one) => getDocsFromServer(pageQuery(one, after))));
-  return mergeIntoPage(
-    sort,
-    replies.map(({ docs }) => docs),
-  );
+  const replies = await Promise.all(queries.map((one) => getSnapshots(pageQuery(one, after))));
+  return mergeIntoPage(sort, replies);
 }

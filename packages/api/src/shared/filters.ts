@@ -1,14 +1,8 @@
 import { yearOf } from '@cratefold/contracts';
-import {
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Query,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import { limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 import range from 'lodash/range';
+
+import { getSnapshots } from './read';
 
 export function equalUnlessNull(field: string, value: unknown): QueryConstraint[] {
   return value === null ? [] : [where(field, '==', value)];
@@ -24,11 +18,9 @@ export function inYearUnlessNull(dateField: string, year: number | null): QueryC
 export async function getYears(documents: Query, dateField: string): Promise<number[]> {
   const dated = query(documents, where(dateField, '>', ''), limit(1));
   const replies = await Promise.all([
-    getDocsFromServer(query(dated, orderBy(dateField, 'desc'))),
-    getDocsFromServer(query(dated, orderBy(dateField, 'asc'))),
+    getSnapshots(query(dated, orderBy(dateField, 'desc'))),
+    getSnapshots(query(dated, orderBy(dateField, 'asc'))),
   ]);
-  const [newest, oldest] = replies.flatMap(({ docs }) =>
-    docs.map((one) => yearOf(one.get(dateField))),
-  );
+  const [newest, oldest] = replies.flat().map((one) => yearOf(one.get(dateField)));
   return newest && oldest ? range(newest, oldest - 1, -1) : [];
 }

@@ -18,6 +18,7 @@ import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 
 import type { Client } from '../client';
+import { withDeadline } from './deadline';
 
 // Every read asks the server: offline, a plain `getDocs` answers "nothing" from its empty cache.
 
@@ -40,13 +41,20 @@ export function dataOf<Data>(snapshot: DocumentSnapshot): Data {
 }
 
 export async function getOne<Data>({ db }: Client, path: string): Promise<Data | null> {
-  const snapshot = await getDocFromServer(doc(db, path));
+  const snapshot = await withDeadline(getDocFromServer(doc(db, path)));
   return snapshot.exists() ? dataOf<Data>(snapshot) : null;
 }
 
-export async function getAll<Data>(matching: Query): Promise<Data[]> {
-  const { docs } = await getDocsFromServer(matching);
-  return docs.map(dataOf<Data>);
+export async function getSnapshots(
+  matching: Query,
+  deadlineSeconds?: number,
+): Promise<QueryDocumentSnapshot[]> {
+  const { docs } = await withDeadline(getDocsFromServer(matching), deadlineSeconds);
+  return docs;
+}
+
+export async function getAll<Data>(matching: Query, deadlineSeconds?: number): Promise<Data[]> {
+  return (await getSnapshots(matching, deadlineSeconds)).map(dataOf<Data>);
 }
 
 /** The documents with these ids, in the same order, with null for each that does not exist. */
@@ -60,9 +68,8 @@ export async function getByIds<Data>(
   );
   const found = new Map<string, Data>();
   for (const wave of chunk(queries, QUERIES_AT_ONCE)) {
-    const replies = await Promise.all(wave.map((one) => getDocsFromServer(one)));
-    for (const snapshot of replies.flatMap(({ docs }) => docs))
-      found.set(snapshot.id, dataOf(snapshot));
+    const replies = await Promise.all(wave.map((one) => getSnapshots(one)));
+    for (const snapshot of replies.flat()) found.set(snapshot.id, dataOf(snapshot));
   }
   return ids.map((id) => found.get(id) ?? null);
 }
@@ -76,6 +83,5 @@ export function pageOf<Item>(snapshots: QueryDocumentSnapshot[]): Page<Item> {
 }
 
 export async function getPage<Item>(ordered: Query, after: Cursor | null): Promise<Page<Item>> {
-  const { docs } = await getDocsFromServer(pageQuery(ordered, after));
-  return pageOf(docs);
+  return pageOf(await getSnapshots(pageQuery(ordered, after)));
 }

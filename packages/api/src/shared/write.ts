@@ -1,6 +1,7 @@
 import { doc, runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
 
 import type { Client } from '../client';
+import { withDeadline } from './deadline';
 
 /**
  * Every write is a transaction. Offline, a plain write or batch waits in memory and never settles,
@@ -9,8 +10,9 @@ import type { Client } from '../client';
 export function write<Result>(
   { db }: Client,
   work: (transaction: Transaction) => Promise<Result>,
+  deadlineSeconds?: number,
 ): Promise<Result> {
-  return runTransaction(db, work, { maxAttempts: 3 });
+  return withDeadline(runTransaction(db, work, { maxAttempts: 3 }), deadlineSeconds);
 }
 
 /** Makes a document such as a like or a follow exist, or not. Asking twice changes nothing. */
