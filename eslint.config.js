@@ -61,7 +61,7 @@ module.exports = defineConfig([
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [
             { pattern: '@cratefold/**', group: 'external' },
-            { pattern: '@/**', group: 'internal' },
+            { pattern: '{@,@test}/**', group: 'internal' },
           ],
           'newlines-between': 'always',
         },

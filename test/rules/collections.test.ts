@@ -154,24 +154,26 @@ describe('a collection', () => {
 });
 
 describe('an item', () => {
-  const writeWithCollection = (fields) =>
-    owner.write({ [COLLECTION.path]: COLLECTION.data, [ITEM.path]: { ...ITEM.data, ...fields } });
+  const writeItem = (fields) => owner.set(ITEM.path, { ...ITEM.data, ...fields });
+
+  beforeEach(() => seed(ITEM.needs));
 
   it('cannot be written under a collection that does not exist', async () => {
+    await owner.delete(COLLECTION.path);
     await assertFails(owner.set(ITEM.path, ITEM.data));
   });
 
   it('takes a note up to the limit', async () => {
-    await assertSucceeds(writeWithCollection({ note: characters(LIMITS.albumNote) }));
-    await assertFails(writeWithCollection({ note: characters(LIMITS.albumNote + 1) }));
+    await assertSucceeds(writeItem({ note: characters(LIMITS.albumNote) }));
+    await assertFails(writeItem({ note: characters(LIMITS.albumNote + 1) }));
   });
 
   it('cannot hold an album other than its id, which would let one in twice', async () => {
-    await assertFails(writeWithCollection({ albumId: 'another' }));
+    await assertFails(writeItem({ albumId: 'another' }));
   });
 
   it.each(['note', 'position', 'wanted'])('refuses text as the edit time of %s', async (field) => {
-    await assertFails(writeWithCollection({ editedAt: { [field]: 'now' } }));
+    await assertFails(writeItem({ editedAt: { [field]: 'now' } }));
   });
 
   it('can be written with all the others of a full collection, within the limit on look-ups', async () => {

@@ -15,7 +15,7 @@ import { db } from './server';
 // Tests cut connections and break rules on purpose, and the SDK logs each time.
 setLogLevel('silent');
 
-const opened: Client[] = [];
+const opened = new Set<Client['db']>();
 
 export function unique(prefix: string) {
   return prefix + randomBytes(5).toString('hex');
@@ -24,7 +24,7 @@ export function unique(prefix: string) {
 /** Signed out. */
 export function createVisitor(ports: EmulatorPorts = PORTS) {
   const client = createClient(FIREBASE_OPTIONS, inMemoryPersistence, unique('app'));
-  opened.push(client);
+  opened.add(client.db);
   return connectToEmulators(client, LOOPBACK, ports);
 }
 
@@ -61,8 +61,12 @@ export async function callRaw(client: Client, name: string, data?: unknown) {
   return (await httpsCallable(client.functions, name)(data)).data;
 }
 
+export async function closeClient({ db: firestore }: Pick<Client, 'db'>) {
+  if (!opened.delete(firestore)) return;
+  await terminate(firestore);
+  await deleteApp(firestore.app);
+}
+
 export async function closeClients() {
-  await Promise.all(
-    opened.splice(0).map((client) => terminate(client.db).then(() => deleteApp(client.db.app))),
-  );
+  await Promise.all([...opened].map((firestore) => closeClient({ db: firestore })));
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { Transform } from 'node:stream';
 
 import { LOOPBACK, PORTS } from '../../dev/addresses';
 import type { EmulatorPorts } from '../../dev/emulators';
@@ -12,6 +13,14 @@ const SERVICES: Service[] = ['auth', 'firestore', 'functions'];
 export async function openConnection(targets: EmulatorPorts = PORTS) {
   const sockets = new Map<Socket, Service>();
   let down: Service[] = [];
+  let replyDelayMs = 0;
+
+  function delay() {
+    return new Transform({
+      transform: (chunk, _, done) =>
+        replyDelayMs ? setTimeout(done, replyDelayMs, null, chunk) : done(null, chunk),
+    });
+  }
 
   async function relay(service: Service) {
     const server = createServer((phone) => {
@@ -22,9 +31,10 @@ export async function openConnection(targets: EmulatorPorts = PORTS) {
         [emulator, phone],
       ]) {
         sockets.set(socket, service);
-        socket.setNoDelay().unref().pipe(other);
+        socket.setNoDelay().unref();
         socket.on('error', () => other.destroy()).on('close', () => sockets.delete(socket));
       }
+      phone.pipe(emulator).pipe(delay()).pipe(phone);
     });
     await once(server.listen(0, LOOPBACK).unref(), 'listening');
     return [service, (server.address() as AddressInfo).port];
@@ -36,7 +46,11 @@ export async function openConnection(targets: EmulatorPorts = PORTS) {
       down = services;
       for (const [socket, service] of sockets) if (down.includes(service)) socket.destroy();
     },
+    delayReplies(milliseconds: number) {
+      replyDelayMs = milliseconds;
+    },
     restore() {
+      replyDelayMs = 0;
       down = [];
     },
   };

@@ -2,7 +2,12 @@ const path = require('node:path');
 
 const shared = {
   rootDir: path.resolve(module.path, '../..'),
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+  resolver: '<rootDir>/test/support/resolver.js',
+  setupFiles: ['<rootDir>/test/support/network.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/support/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/(dev|apps/\\w+)/dist/'],
 };
 
@@ -11,11 +16,10 @@ exports.node = { ...shared, testEnvironment: 'node', transform: { '\\.ts$': '@sw
 exports.phone = {
   ...shared,
   preset: 'jest-expo',
-  resolver: '<rootDir>/test/support/phone/resolver.js',
   testEnvironment: '<rootDir>/test/support/phone/environment.js',
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom))',
   ],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [...shared.setupFiles, 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/native-modules.ts'],
 };

@@ -22,6 +22,15 @@ export function settlesTo(path: string, fields: object) {
   return eventually(async () => expect(await read(path)).toMatchObject(fields));
 }
 
+/** The kinds of mail that Firebase Auth itself has sent to an address. */
+export async function authMailsTo(email: string) {
+  const reply = await fetch(
+    `http://${LOOPBACK}:${PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+  );
+  const { oobCodes } = await reply.json();
+  return oobCodes.filter((mail) => mail.email === email).map((mail) => mail.requestType);
+}
+
 let triggers = 'enable';
 
 /** They are switched back on after each test file. */

@@ -4,8 +4,8 @@ const { TestEnvironment } = require('jest-environment-node');
 module.exports = class PhoneEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
 
-  async setup() {
-    await super.setup();
+  constructor(...args) {
+    super(...args);
     this.global.nodeNetwork = {
       fetch,
       Headers,

@@ -1,8 +1,11 @@
 import { configure } from '@testing-library/react-native';
 
-Object.assign(globalThis, globalThis.nodeNetwork);
+configure({ asyncUtilTimeout: 30_000 });
 
-configure({ asyncUtilTimeout: 20_000 });
+// The app talks to a real backend, so updates arrive at any time and not only inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // The makers' own mocks.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,8 +25,11 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 
 // Ours, for modules that have none.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-jest.mock('expo-linking', () => ({ getInitialURL: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{}]) }));
+jest.mock('expo-linking', () => ({
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(),
