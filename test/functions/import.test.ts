@@ -105,6 +105,12 @@ it('credits each artist of a joint album', async () => {
   });
 });
 
+it('tidies the spaces in a name', async () => {
+  await importAll([aRelease({ id: 'pasted', title: ' Pink\u00a0 Moon ' })]);
+
+  expect(await read(paths.album('pasted'))).toMatchObject({ title: 'Pink Moon' });
+});
+
 it('numbers the tracks of several discs straight through', async () => {
   await importAll([
     aRelease({
@@ -171,6 +177,19 @@ describe('npm run catalogue:import', () => {
       'https://example.com/1.mp3',
     );
     expect((await read(paths.artist('star'))).pictureUrl).toBe('https://example.com/star.jpg');
+  });
+
+  it('reads lines that end in a carriage return alone', async () => {
+    const file = scratchFile('mac.jsonl', jsonLines([aRelease(), aRelease()]).replace('\n', '\r'));
+
+    expect((await npmRun('catalogue:import', [file])).stdout).toContain('Added 2 albums');
+  });
+
+  it('fails on an empty file', async () => {
+    expect(await npmRun('catalogue:import', [scratchFile('none.jsonl', '')])).toMatchObject({
+      stderr: expect.stringContaining('is empty'),
+      exitCode: 1,
+    });
   });
 
   it('names a file that is missing', async () => {

@@ -26,6 +26,7 @@ void runCommand(async ({ db }) => {
     onProgress: ({ lines }) => console.log(`Read ${countOf(lines, 'line')}`),
     onBrokenLine: (number, problem) => console.error(`Line ${number}: ${problem}`),
   });
+  if (tally.lines === 0) throw new Error(`${file} is empty.`);
   printSummary(tally);
   if (tally.broken > 0) throw new Error(`${countOf(tally.broken, 'line')} could not be read.`);
 });

@@ -12,12 +12,14 @@ export interface Line {
 /** Far above the 9 MB of MusicBrainz's longest release, and far below running out of memory. */
 const LONGEST_LINE = 64_000_000;
 
+const LINE_END = /\r?\n|\r(?=[^\n])/;
+
 /** The lines of a plain or `.gz` file that are not blank, one at a time. */
 export async function* linesOf(file: string): AsyncGenerator<Line> {
   const lines: AsyncIterable<string> = pipeline(
     createReadStream(file),
     /\.gz$/i.test(file) ? createGunzip() : new PassThrough(),
-    split({ maxLength: LONGEST_LINE }),
+    split(LINE_END, { maxLength: LONGEST_LINE }),
     // A failure also ends the loop below with its error.
     () => undefined,
   );

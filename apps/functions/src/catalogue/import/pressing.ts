@@ -44,21 +44,23 @@ export function toPressing(release: Release): Pressing | { skipped: string } {
   const tracks = tracksOf(release);
   if (tracks.length > MOST_TRACKS) return { skipped: `over ${MOST_TRACKS} tracks` };
 
-  const artists = credits.map(({ artist }) => ({ id: artist.id, name: artist.name.trim() }));
+  const artists = credits.map(({ artist }) => ({ id: artist.id, name: tidy(artist.name) }));
   const genres = group.genres?.length ? group.genres : release.genres;
   return {
     albumId: group.id,
     rank: rankOf(release, tracks),
-    title: (group.title || release.title).trim(),
+    title: tidy(group.title || release.title),
     type,
     artistId: credits[0].artist.id,
-    artistName: credits
-      .map((credit) => (credit.name || credit.artist.name) + (credit.joinphrase ?? ''))
-      .join('')
-      .trim(),
+    artistName: tidy(
+      credits
+        .map((credit) => (credit.name || credit.artist.name) + (credit.joinphrase ?? ''))
+        .join(''),
+    ),
     artists: uniqBy(artists, 'id'),
     firstReleaseDate: knownPartOf(group['first-release-date']) ?? knownPartOf(release.date),
-    label: release['label-info']?.map((info) => info.label?.name).find(isRealLabel) ?? null,
+    label:
+      release['label-info']?.map((info) => tidy(info.label?.name ?? '')).find(isRealLabel) ?? null,
     barcode: release.barcode && barcodeKey(release.barcode) ? barcodeDigits(release.barcode) : null,
     genres: orderBy(genres, ['count', 'name'], ['desc', 'asc'])
       .slice(0, MOST_GENRES)
@@ -83,8 +85,12 @@ function knownPartOf(date: string | null | undefined): string | null {
   return date?.match(/^\d{4}(-\d\d){0,2}/)?.[0] ?? null;
 }
 
-function isRealLabel(name: string | null | undefined): boolean {
-  return Boolean(name) && name !== '[no label]';
+function tidy(name: string): string {
+  return name.replace(/\s+/g, ' ').trim();
+}
+
+function isRealLabel(name: string): boolean {
+  return name !== '' && name !== '[no label]';
 }
 
 function tracksOf(release: Release): Track[] {
@@ -93,7 +99,7 @@ function tracksOf(release: Release): Track[] {
     const milliseconds = length ?? recording?.length;
     return {
       position: index + 1,
-      title: (title || recording?.title || 'Untitled').trim(),
+      title: tidy(title || recording?.title || 'Untitled'),
       durationS: milliseconds ? Math.round(milliseconds / 1000) : null,
       previewUrl: null,
       sourceId: recording?.id ?? null,

@@ -4,7 +4,10 @@ import { array, number, object, string, type InferType } from 'yup';
 const optionalText = string().nullable();
 
 /** Unknown parts are left off, or written as `??`. */
-const partialDate = optionalText.matches(/^([\d?]{4}(-[\d?]{2}){0,2})?$/, '${path} is not a date');
+const partialDate = optionalText.matches(
+  /^([\d?]{4}(-[\d?]{2}){0,2})?$/,
+  '${path} is not YYYY, YYYY-MM or YYYY-MM-DD',
+);
 
 const credits = array(
   object({
