@@ -18,7 +18,7 @@ export async function openConnection(targets: EmulatorPorts = PORTS) {
   function delay() {
     return new Transform({
       transform: (chunk, _, done) =>
-        replyDelayMs ? setTimeout(done, replyDelayMs, null, chunk) : done(null, chunk),
+        replyDelayMs ? setTimeout(done, replyDelayMs, null, chunk).unref() : done(null, chunk),
     });
   }
 

@@ -28,7 +28,15 @@ export function createClient(
   };
 }
 
+const disconnected = new WeakSet<Firestore>();
+
 /** Firestore cannot see a phone's signal. Untold, it can take a minute to notice that it is back. */
-export function setConnected({ db }: Client, isConnected: boolean): Promise<void> {
-  return isConnected ? enableNetwork(db) : disableNetwork(db);
+export async function setConnected({ db }: Client, isConnected: boolean): Promise<void> {
+  if (!isConnected) {
+    disconnected.add(db);
+    await disableNetwork(db);
+  } else if (disconnected.delete(db)) {
+    // Enabling a network that is already on opens a second stream, and the two crash the SDK.
+    await enableNetwork(db);
+  }
 }
