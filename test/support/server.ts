@@ -42,7 +42,12 @@ export async function switchTriggers(wanted: 'enable' | 'disable') {
   });
 }
 
-export async function emptyTheEmulators() {
+/** A running trigger can hold a lock that makes a try fail. */
+export function emptyTheEmulators() {
+  return eventually(tryToEmpty);
+}
+
+async function tryToEmpty() {
   const project = `emulator/v1/projects/${PROJECT_ID}`;
   const replies = await Promise.all([
     fetch(`http://${LOOPBACK}:${PORTS.firestore}/${project}/databases/(default)/documents`, {

@@ -5,19 +5,43 @@ import sortBy from 'lodash/sortBy';
 const CONTROLS = /^(button|tab|radio|checkbox)$/;
 
 /** A row's label goes on after its title, as in "Blue, Joni Mitchell". */
-export function labelled(start: string) {
+function labelled(start: string) {
   return new RegExp(`^${escapeRegExp(start)}($|[,:] )`);
 }
 
-/** The topmost enabled control with this label, once there is one. */
+/** Like `findBy`, but it prints the screen once at the end and not at every try, which is slow. */
+function waitToFind(wanted, query) {
+  return waitFor(
+    () => {
+      const element = query();
+      if (!element) throw new Error(`Not on the screen: ${wanted}`);
+      return element;
+    },
+    {
+      onTimeout: (error) =>
+        new Error(
+          `${error.message}\nIt shows: ${textsOf(screen.queryAllByText(/\w/)).join(' | ')}`,
+        ),
+    },
+  );
+}
+
+function textsOf(elements) {
+  return elements.map((text) => text.props.children);
+}
+
+/** The topmost control with this label, once it is there and enabled. */
 export function control(label: string) {
-  return waitFor(() => {
+  return waitToFind(label, () => {
     const topmost = screen
-      .getAllByLabelText(labelled(label))
+      .queryAllByLabelText(labelled(label))
       .findLast(({ props }) => CONTROLS.test(props.role));
-    expect(topmost).toBeEnabled();
-    return topmost;
+    return !topmost?.props.accessibilityState.disabled && topmost;
   });
+}
+
+function find(label: string) {
+  return waitToFind(label, () => screen.queryByLabelText(label));
 }
 
 export async function tap(...labels: string[]) {
@@ -25,7 +49,7 @@ export async function tap(...labels: string[]) {
 }
 
 export async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await find(label), text);
 }
 
 export async function flip(label: string) {
@@ -34,15 +58,15 @@ export async function flip(label: string) {
 }
 
 export async function drag(listLabel: string, from: number, to: number) {
-  fireEvent(await screen.findByLabelText(listLabel), 'reorder', { from, to });
+  fireEvent(await find(listLabel), 'reorder', { from, to });
 }
 
 export async function scan(barcode: string) {
-  fireEvent(await screen.findByLabelText('Camera'), 'read', barcode);
+  fireEvent(await find('Camera'), 'read', barcode);
 }
 
-export function expectToSee(text: string | RegExp) {
-  return waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
+export async function expectToSee(text: string | RegExp) {
+  expect(await waitToFind(text, () => screen.queryAllByText(text)[0])).toBeOnTheScreen();
 }
 
 export function expectNotToSee(text: string | RegExp) {
@@ -58,8 +82,6 @@ function rowIndexOf(element) {
 export function expectOrder(texts: string[]) {
   const any = new RegExp(`^(${texts.map(escapeRegExp).join('|')})$`);
   return waitFor(() =>
-    expect(sortBy(screen.getAllByText(any), rowIndexOf).map((text) => text.props.children)).toEqual(
-      texts,
-    ),
+    expect(textsOf(sortBy(screen.queryAllByText(any), rowIndexOf))).toEqual(texts),
   );
 }

@@ -1,5 +1,6 @@
 import type { UserClient } from '@cratefold/api';
 import type { AlbumSummary } from '@cratefold/contracts';
+import chunk from 'lodash/chunk';
 
 import type { Lookup } from '@/state/Lookup';
 
@@ -8,6 +9,9 @@ import { DEVICE_WRITE_FAILED, Library } from './Library';
 import { LibraryFiles } from './LibraryFiles';
 import { LibrarySync } from './LibrarySync';
 import { OfflineAlbums } from './OfflineAlbums';
+
+/** On a new phone, so that a dropped connection does not lose what has been fetched. */
+const ALBUMS_PER_SAVE = 300;
 
 interface OfflineOptions {
   client: UserClient;
@@ -48,7 +52,11 @@ export async function openOffline({
       offlineAlbums.save().catch(tellOfFailedWrite);
   });
 
-  const afterPull = (): Promise<void> => albums.loadMissing(offlineAlbums.needed);
+  async function afterPull(): Promise<void> {
+    const missing = [...offlineAlbums.needed].filter((id) => !albums.state.has(id));
+    for (const some of chunk(missing, ALBUMS_PER_SAVE)) await albums.loadMissing(some);
+  }
+
   const sync = new LibrarySync({ client, library, deviceId, afterPull, onProblem });
   return { library, connect: () => sync.connect(), disconnect: () => sync.disconnect() };
 }

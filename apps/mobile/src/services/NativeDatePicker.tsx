@@ -1,35 +1,31 @@
 import { toDay } from '@cratefold/contracts';
 import { colors } from '@cratefold/theme';
 import { Button, Sheet, Stack } from '@cratefold/ui';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps } from './services';
 
-/** Android's picker is a dialog of its own. iOS's is a calendar that needs a sheet around it. */
-export function NativeDatePicker({
-  title,
-  value,
-  onChange,
-  onClose,
-}: DatePickerProps): ReactElement {
-  const [now] = useState(() => new Date());
+function AndroidDialog({ value, onChange, onClose }: DatePickerProps): null {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: parseISO(value),
+      maximumDate: new Date(),
+      onDismiss: onClose,
+      onValueChange: (_, date) => {
+        onClose();
+        onChange(toDay(date));
+      },
+    }),
+  );
+  useEffect(() => open(), []);
+  return null;
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={parseISO(value)}
-        maximumDate={now}
-        onDismiss={onClose}
-        onValueChange={(_, date) => {
-          onClose();
-          onChange(toDay(date));
-        }}
-      />
-    );
-  }
+function IosCalendar({ title, value, onChange, onClose }: DatePickerProps): ReactElement {
+  const [now] = useState(() => new Date());
   return (
     <Sheet title={title} onClose={onClose}>
       <Stack centered>
@@ -46,3 +42,5 @@ export function NativeDatePicker({
     </Sheet>
   );
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDialog : IosCalendar;

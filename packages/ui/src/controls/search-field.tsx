@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     fontSize: typeScale.body.fontSize,

@@ -13,6 +13,9 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+/** Toasts sit under the header, so that they never cover its back button. */
+const HEADER_HEIGHT = sizes.touch + 2 * space.sm;
+
 export function showToast(message: string, options: ToastOptions = {}): void {
   const needsTime = options.action !== undefined || options.tone === 'danger';
   Toast.show({
@@ -55,7 +58,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       type="card"
-      topOffset={top + space.sm}
+      topOffset={top + HEADER_HEIGHT}
       config={{ card: (toast) => <ToastCard {...toast} /> }}
     />
   );
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 4,
     borderColor: colors.borderStrong,
     backgroundColor: colors.raised,
+    boxShadow: [{ offsetX: 0, offsetY: 6, blurRadius: 24, color: colors.veil }],
   },
   message: { flex: 1, padding: space.md },
 });

@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   useEffect,
@@ -42,6 +43,7 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
 /** Open for as long as it is rendered. Its content is drawn outside the screen's navigation context. */
 export function Sheet({ title, hasUnsaved, onClose, children }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isAsking, setIsAsking] = useState(false);
@@ -71,7 +73,12 @@ export function Sheet({ title, hasUnsaved, onClose, children }: SheetProps): Rea
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        // A sheet's field and button come last, so its end is what must stay above the keyboard.
+        onContentSizeChange={() => keyboardHeight > 0 && scroller.current?.scrollToEnd()}
+      >
         <View
           role="dialog"
           aria-modal

@@ -34,6 +34,7 @@ export function ReviewCard({
     <Touchable
       label={`Review of ${titleOf(album)} by ${author?.displayName ?? 'a member'}`}
       aria-valuetext={review.rating ? countOf(review.rating, 'star') : undefined}
+      accessibilityHint={review.body}
       onPress={() =>
         navigation.navigate('Review', { authorId: review.userId, albumId: review.albumId })
       }

@@ -1,9 +1,11 @@
 import { Card, Notice, Page, Stack, Text } from '@cratefold/ui';
 import type { ReactElement } from 'react';
 
+import { AlbumCover } from '@/components/albums/AlbumCover';
 import { AlbumLink } from '@/components/albums/AlbumLink';
 import { BackScreen } from '@/components/BackScreen';
 import { Loaded } from '@/components/remote/Loaded';
+import { useAlbumSummary } from '@/member';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PreviewPlayer } from '../components/PreviewPlayer';
@@ -12,6 +14,7 @@ import { useTracks } from '../hooks/useTracks';
 
 export function TrackScreen({ route }: ScreenProps<'Track'>): ReactElement {
   const { albumId, position } = route.params;
+  const { data: album } = useAlbumSummary(albumId);
   const tracks = useTracks(albumId);
   const track =
     tracks.data && (tracks.data.find((candidate) => candidate.position === position) ?? null);
@@ -21,8 +24,9 @@ export function TrackScreen({ route }: ScreenProps<'Track'>): ReactElement {
       <Loaded remote={{ ...tracks, data: track }} noun="track">
         {({ title, durationS, previewUrl }) => (
           <Page>
-            <Stack gap="xs">
-              <Text role="heading" variant="hero">
+            <Stack centered gap="sm">
+              <AlbumCover album={album} size={184} />
+              <Text role="heading" variant="title" centered>
                 {title}
               </Text>
               <Text color="secondary">
@@ -40,6 +44,9 @@ export function TrackScreen({ route }: ScreenProps<'Track'>): ReactElement {
               />
             )}
             <Card>
+              <Text variant="small" bold color="secondary">
+                From the album
+              </Text>
               <AlbumLink albumId={albumId} />
             </Card>
           </Page>

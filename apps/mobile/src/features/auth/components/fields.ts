@@ -19,5 +19,5 @@ export const PASSWORD_FIELD: TextFieldProps = {
 export const HANDLE_FIELD: TextFieldProps = {
   ...AS_TYPED,
   label: 'Handle',
-  hint: `How people find you. Letters, digits and _, up to ${LIMITS.handleMax}.`,
+  hint: `Up to ${LIMITS.handleMax} letters, digits and underscores.`,
 };

@@ -85,6 +85,16 @@ it('says that a collection made private is still public until it syncs', async (
   await expectToSee('Private');
 });
 
+it('says that a deleted collection is still public until it syncs', async () => {
+  await tap('Best', 'Edit collection', 'Delete collection', 'Delete');
+  await expectToSee('“Best” is deleted here, and still public until it syncs.');
+
+  phone.regainSignal();
+
+  await expectNotToSee(/is deleted here/);
+  expect(await read(crate.path)).toBeUndefined();
+});
+
 it('warns before signing out with waiting changes', async () => {
   await rename('Better');
 

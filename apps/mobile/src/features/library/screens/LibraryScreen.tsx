@@ -2,7 +2,7 @@ import { IconButton, optionsFrom, Screen, Segments } from '@cratefold/ui';
 import { useState, type ReactElement } from 'react';
 
 import { OfflineBanner } from '@/components/remote/OfflineBanner';
-import { MyCollections } from '@/features/collections';
+import { MyCollections, PendingDeletions } from '@/features/collections';
 import { Queue } from '@/features/queue';
 import { Shelf } from '@/features/shelf';
 import type { ScreenProps } from '@/navigation/routes';
@@ -39,6 +39,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
     <Screen title="Library" action={actions[part]}>
       <Segments options={optionsFrom(PARTS)} value={part} onChange={setPart} />
       <OfflineBanner consequence="Changes are kept and sent later." />
+      <PendingDeletions />
       {part === 'collections' && <MyCollections />}
       {part === 'queue' && <Queue />}
       {part === 'shelf' && <Shelf />}
