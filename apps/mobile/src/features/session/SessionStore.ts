@@ -1,4 +1,5 @@
 import {
+  claimHandle,
   deleteAccount,
   isAccountGone,
   setConnected,
@@ -15,6 +16,7 @@ import { showToast } from '@cratefold/ui';
 import type { DeviceStore } from '@/offline/DeviceStore';
 import { DEVICE_WRITE_FAILED } from '@/offline/Library';
 import { watchConnection } from '@/services/connection';
+import { deviceLanguage } from '@/services/locale';
 import { Store } from '@/state/Store';
 
 import type { AccountsOnPhone } from './AccountsOnPhone';
@@ -55,6 +57,15 @@ export class SessionStore extends Store<Session> {
       this.stopWatching?.();
       void stopAuth.then((stop) => stop());
     };
+  }
+
+  /** Afterwards the server is asked afresh, so that "no handle" is not shown while the news travels. */
+  async claimHandle(handle: string): Promise<void> {
+    await claimHandle(this.client, { handle, language: deviceLanguage() });
+    if (!this.device || this.state.stage === 'member') return;
+    this.stopWatching?.();
+    this.setState({ stage: 'connecting', device: this.device });
+    this.watch(this.device);
   }
 
   /** Also removes the account's data from this phone, waiting edits included. */

@@ -1,8 +1,8 @@
-import { claimHandle, describeError, signUp } from '@cratefold/api';
+import { describeError, signUp } from '@cratefold/api';
 import type { SignUpInput } from '@cratefold/contracts';
 import { createContext, useState } from 'react';
 
-import { deviceLanguage } from '@/services/locale';
+import { useSessionStore } from '@/features/session';
 import { useServices } from '@/services/services';
 
 /** The account was made but its handle was not, so the handle screen takes over. */
@@ -23,15 +23,16 @@ export const SignUpContext = createContext<SignUpFlow['start'] | null>(null);
 /** Lives above the navigator, because signing up changes the session half-way through. */
 export function useSignUpFlow(): SignUpFlow {
   const { client } = useServices();
+  const session = useSessionStore();
   const [isUnderWay, setIsUnderWay] = useState(false);
   const [refused, setRefused] = useState<RefusedHandle>();
 
   async function createAccount({ handle, ...credentials }: SignUpInput): Promise<void> {
     setIsUnderWay(true);
     const uid = await signUp(client, credentials);
-    await claimHandle(client, { handle, language: deviceLanguage() }).catch((error) =>
-      setRefused({ uid, handle, reason: describeError(error) }),
-    );
+    await session
+      .claimHandle(handle)
+      .catch((error) => setRefused({ uid, handle, reason: describeError(error) }));
   }
 
   return {

@@ -1,4 +1,3 @@
-import { claimHandle } from '@cratefold/api';
 import { claimHandleInput } from '@cratefold/contracts';
 import { Button, ConfirmSheet, Notice, Page, Screen, Text } from '@cratefold/ui';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
@@ -9,23 +8,20 @@ import { Submit } from '@/components/forms/Submit';
 import { useSession, useSessionStore } from '@/features/session';
 import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
-import { deviceLanguage } from '@/services/locale';
-import { useServices } from '@/services/services';
 
 import { HANDLE_FIELD } from '../components/fields';
 import type { RefusedHandle } from '../hooks/useSignUpFlow';
 
 export function ChooseHandleScreen({ refused }: { refused?: RefusedHandle }): ReactElement {
-  const { client } = useServices();
   const session = useSessionStore();
   const { device } = useSession();
   const firstTry = refused?.uid === device?.uid ? refused : undefined;
   const [isAsking, setIsAsking] = useState(false);
   const deletion = useAction(() => session.deleteAccount(''));
   const form = useForm({
-    schema: claimHandleInput,
-    initialValues: { handle: firstTry?.handle ?? '', language: deviceLanguage() },
-    onSubmit: (input) => claimHandle(client, input),
+    schema: claimHandleInput.pick(['handle']),
+    initialValues: { handle: firstTry?.handle ?? '' },
+    onSubmit: ({ handle }) => session.claimHandle(handle),
   });
 
   return (

@@ -5,10 +5,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { followeesQuery } from '@/features/follows';
 import type { RemoteList } from '@/hooks/remote';
 import { useLive } from '@/hooks/useLive';
-import { useMember } from '@/member';
+import { useMember, useMyProfile } from '@/member';
 
 export function useFeed(): RemoteList<Review> & { followsAnyone: boolean } {
   const { client } = useMember();
+  const { followingCount } = useMyProfile();
   const followees = useQuery(followeesQuery(client));
   const ids = followees.data;
   const feed = useLive<Feed>(String(ids), (observer) => ids && watchFeed(client, ids, observer));
@@ -16,7 +17,8 @@ export function useFeed(): RemoteList<Review> & { followsAnyone: boolean } {
 
   async function refetch(): Promise<void> {
     more.reset();
-    await followees.refetch();
+    // Follows cost a read each, so they are read again only if they have changed on another phone.
+    if (followees.error || ids?.length !== followingCount) await followees.refetch();
     feed.refetch();
   }
 

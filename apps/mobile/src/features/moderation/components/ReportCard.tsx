@@ -14,6 +14,15 @@ import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/member';
 import { useLookup } from '@/state/useLookup';
 
+const LISTS_WITH_CONTENT = [
+  'albums',
+  'albumReviews',
+  'discography',
+  'discover',
+  'listening',
+  'search',
+];
+
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const { id: reportId, albumId, authorId, reason } = report;
   const { client } = useMember();
@@ -21,7 +30,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   const dismissal = useAction(() => resolveReport(client, { reportId, state: 'dismissed' }));
   const hiding = useAction(async () => {
     await resolveReport(client, { reportId, state: 'hidden' });
-    void queries.invalidateQueries();
+    for (const list of LISTS_WITH_CONTENT) void queries.invalidateQueries({ queryKey: [list] });
   });
 
   return (
