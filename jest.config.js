@@ -3,7 +3,7 @@ const { node, phone } = require('./test/support/presets');
 const withEmulators = ['<rootDir>/test/support/each-file.ts'];
 
 module.exports = {
-  // One file at a time, because each starts by emptying the emulators.
+  // One file at a time, because each ends by emptying the emulators.
   maxWorkers: 1,
   workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,

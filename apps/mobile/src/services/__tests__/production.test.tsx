@@ -6,10 +6,10 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { deleteApp } from 'firebase/app';
 import { Image } from 'react-native-compressor';
-
-import { App } from '@/App';
 import { createMember } from '@test/clients';
 import { expectToSee } from '@test/phone';
+
+import { App } from '@/App';
 
 import { connectToEmulators } from '../../../../../dev/emulators';
 import { createProductionServices } from '../createProductionServices';

@@ -3,7 +3,6 @@ import { act } from '@testing-library/react-native';
 import { EventEmitter } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import times from 'lodash/times';
-
 import { aRelease, createAlbum, createReview, importAll } from '@test/builders';
 import { createMember } from '@test/clients';
 import { expectNotToSee, expectToSee, launch, openAlbum, tap } from '@test/phone';

@@ -1,7 +1,6 @@
 import { paths } from '@cratefold/contracts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-
 import { createCollection } from '@test/builders';
 import { createMember, createUser } from '@test/clients';
 import { eventually } from '@test/eventually';

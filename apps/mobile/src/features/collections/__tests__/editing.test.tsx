@@ -1,6 +1,5 @@
 import { rateAlbum } from '@cratefold/api';
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createAlbum, createAlbums, createCollection } from '@test/builders';
 import { createMember } from '@test/clients';
 import { eventually } from '@test/eventually';

@@ -1,7 +1,6 @@
 import { signOut } from '@cratefold/api';
 import { paths } from '@cratefold/contracts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { createAlbums, createCollection } from '@test/builders';
 import { createMember } from '@test/clients';
 import { eventually } from '@test/eventually';

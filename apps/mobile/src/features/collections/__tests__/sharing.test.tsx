@@ -2,7 +2,6 @@ import { rateAlbum } from '@cratefold/api';
 import { paths } from '@cratefold/contracts';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-
 import { createAlbums, createCollection, editElsewhere } from '@test/builders';
 import { createMember } from '@test/clients';
 import { eventually } from '@test/eventually';

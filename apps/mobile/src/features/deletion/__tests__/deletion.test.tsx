@@ -1,7 +1,6 @@
 import { deleteAccount, isAccountGone, signOut } from '@cratefold/api';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-
 import { createAlbum, createCollection, createReview } from '@test/builders';
 import { createMember, createUser } from '@test/clients';
 import { eventually } from '@test/eventually';

@@ -1,7 +1,6 @@
 import { rateAlbum, setFollowing } from '@cratefold/api';
 import { paths } from '@cratefold/contracts';
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createAlbum, createAlbums, createReview } from '@test/builders';
 import { createMember } from '@test/clients';
 import { expectNotToSee, expectOrder, expectToSee, launch, tap } from '@test/phone';

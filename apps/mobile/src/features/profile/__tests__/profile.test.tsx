@@ -1,7 +1,6 @@
 import { Refusal, Unreachable } from '@cratefold/api';
 import { paths } from '@cratefold/contracts';
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { createAlbum } from '@test/builders';
 import { createMember } from '@test/clients';
 import {

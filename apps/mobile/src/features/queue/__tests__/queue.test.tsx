@@ -1,5 +1,4 @@
 import { fireEvent } from '@testing-library/react-native';
-
 import { createAlbums, queueAlbums } from '@test/builders';
 import { createMember } from '@test/clients';
 import { control, expectNotToSee, expectOrder, expectToSee, launch, tap, type } from '@test/phone';

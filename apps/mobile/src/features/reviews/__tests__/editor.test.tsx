@@ -1,6 +1,5 @@
 import { paths } from '@cratefold/contracts';
 import { screen } from '@testing-library/react-native';
-
 import { createAlbum, createReview } from '@test/builders';
 import { createMember } from '@test/clients';
 import { expectToSee, flip, launch, openAlbum, tap, type } from '@test/phone';

@@ -1,5 +1,4 @@
 import { setFollowing, setLiked } from '@cratefold/api';
-
 import { createAlbum, createReview } from '@test/builders';
 import { createMember, createModerator } from '@test/clients';
 import { expectNotToSee, expectToSee, flip, launch, openAlbum, tap, type } from '@test/phone';

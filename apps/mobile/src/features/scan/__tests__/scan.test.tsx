@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { createAlbum } from '@test/builders';
 import { createMember } from '@test/clients';
 import { expectNotToSee, expectToSee, launch, scan, tap, type } from '@test/phone';

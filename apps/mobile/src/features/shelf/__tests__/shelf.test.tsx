@@ -2,7 +2,6 @@ import { reportSale } from '@cratefold/api';
 import { LIMITS, paths, today } from '@cratefold/contracts';
 import { screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
-
 import { createAlbums, createSales, shelveAlbum } from '@test/builders';
 import { createMember } from '@test/clients';
 import { eventually } from '@test/eventually';

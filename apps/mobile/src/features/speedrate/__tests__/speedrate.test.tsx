@@ -2,7 +2,6 @@ import { setTimeout } from 'node:timers/promises';
 
 import { paths } from '@cratefold/contracts';
 import times from 'lodash/times';
-
 import { createAlbums, queueAlbums } from '@test/builders';
 import { createMember } from '@test/clients';
 import { expectToSee, launch, tap } from '@test/phone';
