@@ -8,7 +8,7 @@ const cleanUps: (() => unknown)[] = [];
 let isStopping = false;
 
 /** Runs when the script ends, however it ends. The last one added runs first. */
-export function onStop(cleanUp: () => unknown): void {
+function onStop(cleanUp: () => unknown): void {
   cleanUps.unshift(cleanUp);
 }
 

@@ -79,7 +79,7 @@ export const OWNED = {
   },
 };
 
-export const RECEIPT = { path: 'profiles/owner/receipts/phone', data: { at: 1 } };
+const RECEIPT = { path: 'profiles/owner/receipts/phone', data: { at: 1 } };
 
 export const SALE = {
   path: 'profiles/owner/saleReports/blue_1',

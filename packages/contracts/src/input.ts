@@ -1,6 +1,6 @@
 import { object, string, type ObjectShape, type StringSchema } from 'yup';
 
-import { formatCount } from './wording';
+import { withCommas } from './wording';
 
 /** Trimmed text. Unlike yup's own `string()`, it refuses a number rather than converting it. */
 export function text(): StringSchema<string> {
@@ -13,7 +13,7 @@ export function text(): StringSchema<string> {
 }
 
 export function textUpTo(length: number): StringSchema<string> {
-  return text().max(length, `At most ${formatCount(length)} characters`);
+  return text().max(length, `At most ${withCommas(length)} characters`);
 }
 
 /** An id that is safe inside a document path. */

@@ -1,9 +1,9 @@
 /** `2000` is "2,000". */
-export function formatCount(count: number): string {
+export function withCommas(count: number): string {
   return count.toLocaleString('en');
 }
 
 /** "1 album", "2,000 albums". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
+  return `${withCommas(count)} ${count === 1 ? one : many}`;
 }

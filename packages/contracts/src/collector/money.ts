@@ -3,7 +3,7 @@ import type { StringSchema } from 'yup';
 
 import { text } from '../input';
 import { LIMITS } from '../limits';
-import { formatCount } from '../wording';
+import { withCommas } from '../wording';
 
 /** An amount as a decimal string, such as `14.99`. Compute with `big.js`, never with floats. */
 export type Amount = string;
@@ -62,7 +62,7 @@ export function parsePrice(typed: string, currency: string): ParsedPrice {
   if (!hasDecimals && Number(fraction) > 0) return { problem: `${currency} has no decimals` };
 
   const amount = new Big(`0${whole.replace(/\D/g, '')}.${fraction}0`);
-  if (amount.gt(LIMITS.price)) return { problem: `At most ${formatCount(LIMITS.price)}` };
+  if (amount.gt(LIMITS.price)) return { problem: `At most ${withCommas(LIMITS.price)}` };
   return { amount: amount.toFixed(decimalsOf(currency)) };
 }
 

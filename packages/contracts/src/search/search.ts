@@ -4,7 +4,7 @@ import { summaryOf, type AlbumSummary, type AlbumType } from '../catalogue/album
 import { choice, fields, textUpTo } from '../input';
 import { LIMITS } from '../limits';
 
-export const SEARCH_KINDS = ['album', 'ep', 'artist', 'user'] as const;
+const SEARCH_KINDS = ['album', 'ep', 'artist', 'user'] as const;
 export type SearchKind = (typeof SEARCH_KINDS)[number];
 
 export const searchInput = fields({

@@ -6,7 +6,7 @@ import { Pending } from '@/components/remote/Pending';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { useTracks } from '../hooks/useTracks';
-import { TrackRow } from './TrackRow';
+import { TrackLine } from './TrackLine';
 
 /** A box set can have hundreds, and the reviews come after them. */
 const TRACKS_SHOWN = 14;
@@ -26,7 +26,7 @@ export function AlbumTracks({ albumId }: { albumId: string }): ReactElement {
         </Stack>
       )}
       {tracks.data?.slice(0, TRACKS_SHOWN).map((track) => (
-        <TrackRow key={track.position} albumId={albumId} track={track} />
+        <TrackLine key={track.position} albumId={albumId} track={track} />
       ))}
       {count !== undefined && count > TRACKS_SHOWN && (
         <Button

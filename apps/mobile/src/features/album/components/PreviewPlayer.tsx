@@ -4,7 +4,7 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { formatDuration } from '../formatDuration';
+import { minutesAndSeconds } from '../minutesAndSeconds';
 
 const PREVIEW_SECONDS = 30;
 
@@ -49,7 +49,7 @@ export function PreviewPlayer({ url }: { url: string }): ReactElement {
         />
         <Stack fill gap="sm">
           <Text variant="small" color="secondary">
-            Preview · {formatDuration(elapsed)} / {formatDuration(PREVIEW_SECONDS)}
+            Preview · {minutesAndSeconds(elapsed)} / {minutesAndSeconds(PREVIEW_SECONDS)}
           </Text>
           <ProgressBar label="Preview" fraction={elapsed / PREVIEW_SECONDS} />
         </Stack>

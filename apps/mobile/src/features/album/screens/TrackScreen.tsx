@@ -9,7 +9,7 @@ import { useAlbumSummary } from '@/member';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PreviewPlayer } from '../components/PreviewPlayer';
-import { formatDuration } from '../formatDuration';
+import { minutesAndSeconds } from '../minutesAndSeconds';
 import { useTracks } from '../hooks/useTracks';
 
 export function TrackScreen({ route }: ScreenProps<'Track'>): ReactElement {
@@ -31,7 +31,7 @@ export function TrackScreen({ route }: ScreenProps<'Track'>): ReactElement {
               </Text>
               <Text color="secondary">
                 Track {position} of {tracks.data?.length}
-                {durationS ? ` · ${formatDuration(durationS)}` : ''}
+                {durationS ? ` · ${minutesAndSeconds(durationS)}` : ''}
               </Text>
             </Stack>
             {previewUrl ? (

@@ -5,7 +5,7 @@ import { PagedList } from '@/components/remote/PagedList';
 import { Unavailable } from '@/components/remote/Unavailable';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { TrackRow } from '../components/TrackRow';
+import { TrackLine } from '../components/TrackLine';
 import { useTracks } from '../hooks/useTracks';
 
 export function TracklistScreen({ route }: ScreenProps<'Tracklist'>): ReactElement {
@@ -15,7 +15,7 @@ export function TracklistScreen({ route }: ScreenProps<'Tracklist'>): ReactEleme
       <PagedList
         list={useTracks(albumId)}
         keyOf={(track) => String(track.position)}
-        renderItem={(track) => <TrackRow albumId={albumId} track={track} />}
+        renderItem={(track) => <TrackLine albumId={albumId} track={track} />}
         empty={<Unavailable noun="tracklist" />}
       />
     </BackScreen>

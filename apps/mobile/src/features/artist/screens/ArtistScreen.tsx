@@ -14,7 +14,7 @@ import { usePages } from '@/hooks/usePages';
 import { useMember } from '@/member';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ArtistHero } from '../components/ArtistHero';
+import { ArtistBackdrop } from '../components/ArtistBackdrop';
 
 export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactElement {
   const { artistId } = route.params;
@@ -52,7 +52,7 @@ export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactElement {
             }
             header={
               <>
-                <ArtistHero artist={artist} />
+                <ArtistBackdrop artist={artist} />
                 <SectionHeading title="Discography" />
                 <ChipBar>
                   <Chip text="All" selected={type === null} onPress={() => setType(null)} />

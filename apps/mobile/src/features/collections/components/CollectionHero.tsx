@@ -1,4 +1,4 @@
-import { countOf, formatCount, type Collection } from '@cratefold/contracts';
+import { countOf, withCommas, type Collection } from '@cratefold/contracts';
 import { Inline, ProgressBar, Stack, Text } from '@cratefold/ui';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
@@ -38,7 +38,7 @@ export function CollectionHero({
             <Text variant="small" color="secondary" centered>
               {heard === undefined
                 ? countOf(size, 'album')
-                : `Heard ${formatCount(heard)} of ${formatCount(size)}`}
+                : `Heard ${withCommas(heard)} of ${withCommas(size)}`}
             </Text>
             <ProgressBar label="Albums heard" fraction={(heard ?? 0) / size} />
           </Stack>

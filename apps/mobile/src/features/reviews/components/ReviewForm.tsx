@@ -1,6 +1,6 @@
 import { deleteReview, Refusal, saveReview } from '@cratefold/api';
 import {
-  formatCount,
+  withCommas,
   LIMITS,
   reviewInput,
   today,
@@ -75,7 +75,7 @@ export function ReviewForm({ albumId, log, review }: ReviewFormProps): ReactElem
         label="Review"
         multiline
         placeholder="What stayed with you?"
-        hint={`${formatCount(form.values.body.length)} / ${formatCount(LIMITS.reviewBody)}`}
+        hint={`${withCommas(form.values.body.length)} / ${withCommas(LIMITS.reviewBody)}`}
       />
       <MenuGroup>
         <DayRow title="Listened on" {...bind(form, 'listenedOn')} />

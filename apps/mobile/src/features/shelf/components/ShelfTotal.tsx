@@ -1,4 +1,4 @@
-import { countOf, formatCount, formatMoney, SHELF, sumAmounts } from '@cratefold/contracts';
+import { countOf, withCommas, formatMoney, SHELF, sumAmounts } from '@cratefold/contracts';
 import { Card, Inline, Text } from '@cratefold/ui';
 import type { ReactElement } from 'react';
 
@@ -28,7 +28,7 @@ export function ShelfTotal({
         {total}
       </Text>
       <Text variant="small" color="secondary">
-        {formatCount(values.length)} of {countOf(items.length, 'item')} valued from members’ sale
+        {withCommas(values.length)} of {countOf(items.length, 'item')} valued from members’ sale
         reports
       </Text>
     </Card>

@@ -1,5 +1,5 @@
 /** 225 is "3:45". */
-export function formatDuration(seconds: number): string {
+export function minutesAndSeconds(seconds: number): string {
   const whole = Math.floor(seconds);
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }

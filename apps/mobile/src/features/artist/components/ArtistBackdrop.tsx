@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Artwork } from '@/components/art/Artwork';
 import { FollowArtistButton } from '@/features/follows';
 
-export function ArtistHero({ artist }: { artist: Artist }): ReactElement {
+export function ArtistBackdrop({ artist }: { artist: Artist }): ReactElement {
   return (
     <>
       <View style={styles.backdrop}>

@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 import { Rank } from '@/components/albums/Rank';
 import { useAppNavigation } from '@/navigation/routes';
 
-import { formatDuration } from '../formatDuration';
+import { minutesAndSeconds } from '../minutesAndSeconds';
 
-export function TrackRow({ albumId, track }: { albumId: string; track: Track }): ReactElement {
+export function TrackLine({ albumId, track }: { albumId: string; track: Track }): ReactElement {
   const navigation = useAppNavigation();
   const { position, title, durationS, previewUrl } = track;
   return (
@@ -24,7 +24,7 @@ export function TrackRow({ albumId, track }: { albumId: string; track: Track }):
       </Text>
       {previewUrl ? <Icon name="play-circle-outline" color="accent" /> : null}
       <Text variant="small" color="secondary">
-        {durationS ? formatDuration(durationS) : ''}
+        {durationS ? minutesAndSeconds(durationS) : ''}
       </Text>
     </Touchable>
   );
