@@ -1,3 +1,8 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { openDeletion } from '../../apps/functions/src/deletion/open-deletion';
+import { functionsUrlOn } from '../addresses';
 import { PASSWORD } from '../logins';
 import { PREVIEW_URL, type Preview } from './preview';
 
@@ -38,7 +43,18 @@ export async function accountTour(app: Preview): Promise<void> {
   await app.type('Handle', 'just_passing');
   await app.visit('delete-account', 'Continue', 'Profile', 'Settings', 'Delete my account');
   await app.type('Type your handle to confirm', 'just_passing');
-  await app.tap('Delete everything');
+  await app.shoot('delete-account-typed');
+
+  // As if the server had stopped after its first step.
+  const { uid } = await getAuth().getUserByEmail('passing@cratefold.test');
+  await openDeletion(getFirestore(), uid);
+  await app.see('partly deleted');
+  await app.shoot('finish-deleting');
+  await app.tap('Finish deleting');
   await app.see('Your account is deleted');
   await app.shoot('farewell');
+
+  await app.page.goto(`${functionsUrlOn()}/openApp#/collections/friend/better-on-side-two`);
+  await app.page.locator('[href="cratefold://collections/friend/better-on-side-two"]').waitFor();
+  await app.shoot('link-page');
 }

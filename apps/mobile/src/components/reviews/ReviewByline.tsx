@@ -18,20 +18,22 @@ export function ReviewByline({
   return (
     <Inline>
       <Avatar name={author?.displayName ?? ''} photoKey={author?.avatarKey} size={36} />
-      <View style={styles.lines}>
-        <Text bold numberOfLines={1}>
-          {author?.displayName ?? ' '}
-        </Text>
+      <View style={styles.fill}>
+        <Inline>
+          <Text bold numberOfLines={1} style={styles.fill}>
+            {author?.displayName ?? ' '}
+          </Text>
+          <Stars rating={review.rating} />
+        </Inline>
         <Text variant="small" color="secondary" numberOfLines={1}>
           {author && `@${author.handle} · `}
           {formatDate(toDay(new Date(review.createdAt)))}
         </Text>
       </View>
-      <Stars rating={review.rating} />
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1 },
+  fill: { flex: 1 },
 });

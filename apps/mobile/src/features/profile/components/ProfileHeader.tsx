@@ -1,7 +1,6 @@
-import type { FollowList } from '@cratefold/api';
 import { countOf, LIMITS, type Profile } from '@cratefold/contracts';
 import { space } from '@cratefold/theme';
-import { Button, Chip, Inline, Stack, Text } from '@cratefold/ui';
+import { Button, Stack, Text } from '@cratefold/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,20 +9,12 @@ import { FollowMemberButton } from '@/features/follows';
 import { useAlbumSummary, useMember } from '@/member';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { FollowCounts } from './FollowCounts';
 import { ProfilePictures } from './ProfilePictures';
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const navigation = useAppNavigation();
   const isMine = useMember().client.uid === profile.id;
-
-  const listChip = (list: FollowList, text: string, count: number): ReactElement => (
-    <Chip
-      text={text}
-      count={count}
-      label={`${text}: ${count}`}
-      onPress={() => navigation.navigate('Follows', { uid: profile.id, list })}
-    />
-  );
 
   return (
     <Stack inset gap="sm">
@@ -48,11 +39,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
         </Text>
       </View>
       {profile.bio !== '' && <Text>{profile.bio}</Text>}
-      <Inline wrap rowGap={0}>
-        {listChip('followers', 'Followers', profile.followerCount)}
-        {listChip('following', 'Following', profile.followingCount)}
-        {listChip('artists', 'Artists', profile.followedArtistCount)}
-      </Inline>
+      <FollowCounts profile={profile} />
       <View aria-label="Favourite albums" style={styles.favourites}>
         {profile.favouriteAlbumIds.map((albumId) => (
           <Favourite key={albumId} albumId={albumId} />

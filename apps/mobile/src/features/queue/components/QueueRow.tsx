@@ -1,12 +1,15 @@
 import { colors, space } from '@cratefold/theme';
-import { Chip, Icon } from '@cratefold/ui';
+import { Chip, Icon, IconButton } from '@cratefold/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { titleOf } from '@/components/albums/albumText';
 import { DragRow, type DragRowProps } from '@/components/lists/DragRow';
 import { useAlbumSummary } from '@/member';
+
+/** On a narrower screen, "Listened" would leave no room for the title. */
+const ROOM_FOR_THE_WORD = 360;
 
 interface QueueRowProps extends DragRowProps {
   onRemove: () => void;
@@ -15,17 +18,18 @@ interface QueueRowProps extends DragRowProps {
 
 export function QueueRow({ onRemove, onListened, ...row }: QueueRowProps): ReactElement {
   const { data: album } = useAlbumSummary(row.albumId);
+  const { width, fontScale } = useWindowDimensions();
+  const listened = { label: `Listened to ${titleOf(album)}`, onPress: onListened };
+  const button =
+    width / fontScale < ROOM_FOR_THE_WORD ? (
+      <IconButton icon="checkmark" {...listened} />
+    ) : (
+      <Chip text="Listened" {...listened} />
+    );
+
   return (
     <Swipeable renderRightActions={() => <Bin />} rightThreshold={80} onSwipeableOpen={onRemove}>
-      <DragRow
-        {...row}
-        rank={row.index + 1}
-        trailing={
-          album !== null && (
-            <Chip text="Listened" label={`Listened to ${titleOf(album)}`} onPress={onListened} />
-          )
-        }
-      />
+      <DragRow {...row} rank={row.index + 1} trailing={album !== null && button} />
     </Swipeable>
   );
 }

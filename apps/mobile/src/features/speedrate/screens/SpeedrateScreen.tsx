@@ -47,8 +47,12 @@ export function SpeedrateScreen({ route, navigation }: ScreenProps<'Speedrate'>)
         <EmptyState
           icon="checkmark-done"
           title="That’s the whole stack"
-          message="You have rated or skipped every album in it."
-          action={{ label: 'Done', onPress: () => navigation.goBack() }}
+          message="Nothing is left here to rate."
+          action={
+            source === 'queue'
+              ? { label: 'Rate popular albums', onPress: () => setSource('popular') }
+              : { label: 'Done', onPress: () => navigation.goBack() }
+          }
         />
       )}
       {stack.data && top && (
