@@ -20,7 +20,12 @@ const PUBLIC = { ...COLLECTION.data, isPublic: true };
 
 function listen(target) {
   return new Promise((resolve, reject) => {
-    const stop = onSnapshot(target, () => resolve(stop()), reject);
+    const stop = onSnapshot(
+      target,
+      { includeMetadataChanges: true },
+      ({ metadata }) => metadata.fromCache || resolve(stop()),
+      reject,
+    );
   });
 }
 
