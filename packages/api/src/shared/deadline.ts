@@ -2,7 +2,7 @@ import { Unreachable } from '../errors';
 
 const USUAL_SECONDS = 20;
 
-/** Enough to move a full list over a slow connection. Nobody is kept waiting by it. */
+/** Enough to move a full list over a slow connection. */
 export const WHOLE_LIST_SECONDS = 120;
 
 /** On a connection that has died without closing, Firestore would wait for minutes. */

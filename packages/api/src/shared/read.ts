@@ -18,7 +18,7 @@ import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 
 import type { Client } from '../client';
-import { withDeadline } from './deadline';
+import { WHOLE_LIST_SECONDS, withDeadline } from './deadline';
 
 // Every read asks the server: offline, a plain `getDocs` answers "nothing" from its empty cache.
 
@@ -68,7 +68,7 @@ export async function getByIds<Data>(
   );
   const found = new Map<string, Data>();
   for (const wave of chunk(queries, QUERIES_AT_ONCE)) {
-    const replies = await Promise.all(wave.map((one) => getSnapshots(one)));
+    const replies = await Promise.all(wave.map((one) => getSnapshots(one, WHOLE_LIST_SECONDS)));
     for (const snapshot of replies.flat()) found.set(snapshot.id, dataOf(snapshot));
   }
   return ids.map((id) => found.get(id) ?? null);
