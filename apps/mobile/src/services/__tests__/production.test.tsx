@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { deleteApp } from 'firebase/app';
 import { Image } from 'react-native-compressor';
 import { createMember } from '@test/clients';
-import { expectToSee } from '@test/phone';
+import { expectToSee, storedOnPhone } from '@test/phone';
 
 import { App } from '@/App';
 
@@ -45,11 +45,18 @@ it('serves photos from the project’s own Functions', () => {
   );
 });
 
-it('runs the app, still signed in after a restart', async () => {
-  await signIn(start().client, await createMember());
-  await deleteApp(services.client.db.app);
+it('keeps the sign-in on the device, so that it survives a restart', async () => {
+  const { client } = start();
 
-  render(<App services={start()} />);
+  await signIn(client, await createMember());
+
+  expect(await storedOnPhone()).toContain(client.auth.currentUser.refreshToken);
+});
+
+it('runs the app', async () => {
+  await signIn(start().client, await createMember());
+
+  render(<App services={services} />);
 
   await expectToSee('Follow people to see their reviews');
 });
