@@ -30,6 +30,11 @@ export async function addAlbum(
   await requireOwnCover(db, uid, input.coverKey);
   const barcode = barcodeReference(db, input.barcode);
   const id = sha256(input.requestId ?? randomUUID()).slice(0, 20);
+  // Queries stay outside the transaction, where their locks would make unrelated additions collide.
+  const [namesakeId, artistId] = await Promise.all([
+    input.allowNamesake ? null : findNamesake(db, input),
+    artistIdFor(db, input.artist),
+  ]);
 
   return memberTransaction(db, uid, async (transaction) => {
     const earlierTry = await transaction.get(db.doc(paths.album(id)));
@@ -38,10 +43,9 @@ export async function addAlbum(
     const known = barcode && (await transaction.get(barcode));
     if (known?.exists) return { outcome: 'knownBarcode', albumId: known.get('albumId') };
 
-    const namesakeId = input.allowNamesake ? null : await findNamesake(db, transaction, input);
     if (namesakeId) return { outcome: 'namesake', albumId: namesakeId };
 
-    const artist = await findOrAddArtist(db, transaction, input.artist);
+    const artist = await getOrAddArtist(db, transaction, artistId, input.artist);
     const album = newAlbum({
       source: 'manual',
       sourceId: null,
@@ -77,30 +81,38 @@ async function requireOwnCover(db: Firestore, uid: string, coverKey: string | nu
 
 async function findNamesake(
   db: Firestore,
-  transaction: Transaction,
   { title, artist }: ManualAlbumInput,
 ): Promise<string | null> {
   const namesakes = db
     .collection(paths.searchIndex)
     .where('names', 'array-contains', namesakeKey(title, artist));
-  const { docs } = await transaction.get(namesakes.limit(1));
+  const { docs } = await namesakes.limit(1).get();
   return docs[0]?.get('result.id') ?? null;
 }
 
-async function findOrAddArtist(
+/** A new artist's id comes from the name, so two members adding one at once cannot make two. */
+async function artistIdFor(db: Firestore, name: string): Promise<string> {
+  const key = nameKey(name);
+  const { docs } = await db.collection(paths.artists).where('nameKey', '==', key).limit(1).get();
+  return docs[0]?.id ?? sha256(key).slice(0, 20);
+}
+
+async function getOrAddArtist(
   db: Firestore,
   transaction: Transaction,
+  id: string,
   name: string,
 ): Promise<Artist> {
-  const key = nameKey(name);
-  const { docs } = await transaction.get(
-    db.collection(paths.artists).where('nameKey', '==', key).limit(1),
-  );
-  if (docs[0]) return withId<Artist>(docs[0]);
+  const stored = await transaction.get(db.doc(paths.artist(id)));
+  if (stored.exists) return withId<Artist>(stored);
 
-  // The id comes from the name, so two members adding one artist at once cannot make two.
-  const id = sha256(key).slice(0, 20);
-  const artist = { sourceId: null, name, nameKey: key, pictureUrl: null, followerCount: 0 };
-  transaction.set(db.doc(paths.artist(id)), artist);
+  const artist = {
+    sourceId: null,
+    name,
+    nameKey: nameKey(name),
+    pictureUrl: null,
+    followerCount: 0,
+  };
+  transaction.create(stored.ref, artist);
   return { ...artist, id };
 }

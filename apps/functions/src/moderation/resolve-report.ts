@@ -40,7 +40,7 @@ async function hideTarget(db: Firestore, transaction: Transaction, report: Repor
     transaction.get(reportsAbout(db, report).where('state', '==', 'open').select()),
   ]);
   const signposts =
-    report.targetType === 'album' ? await signpostsTo(db, transaction, withId<Album>(target)) : [];
+    report.targetType === 'album' ? await signpostsTo(db, withId<Album>(target)) : [];
 
   if (target.exists) transaction.update(target.ref, { hidden: true });
   for (const signpost of signposts) transaction.delete(signpost);
@@ -48,17 +48,13 @@ async function hideTarget(db: Firestore, transaction: Transaction, report: Repor
 }
 
 /** What leads to an album: its search entry, its barcode, and an artist who has nothing else. */
-async function signpostsTo(
-  db: Firestore,
-  transaction: Transaction,
-  album: Album,
-): Promise<DocumentReference[]> {
+async function signpostsTo(db: Firestore, album: Album): Promise<DocumentReference[]> {
   const discography = db
     .collection(paths.albums)
     .where('artistIds', 'array-contains', album.artistId)
     .where('hidden', '==', false)
     .orderBy('releaseDate', 'desc');
-  const { size } = await transaction.get(discography.select().limit(2));
+  const { size } = await discography.select().limit(2).get();
   return compact([
     db.doc(searchEntryPath('album', album.id)),
     barcodeReference(db, album.barcode),

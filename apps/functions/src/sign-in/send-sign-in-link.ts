@@ -7,7 +7,6 @@ import { logger } from 'firebase-functions/v2';
 import { HttpsError } from 'firebase-functions/v2/https';
 import get from 'lodash/get';
 
-import { countIn } from '../counts/recounts';
 import type { Services } from '../services';
 import { sha256 } from '../shared/sha256';
 
@@ -36,31 +35,29 @@ export async function sendSignInLink(
   return { sent: true };
 }
 
-function storeCode(
+/** Stores first and counts afterwards, so that requests at the same moment see each other. */
+async function storeCode(
   reference: DocumentReference,
   owner: { email: string; networkHash: string },
 ): Promise<void> {
   const now = new Date();
+  await reference.create({ ...owner, expiresAt: addMinutes(now, LIMITS.signInCodeMinutes) });
+
   const open = reference.parent.where('expiresAt', '>', now);
-  return reference.firestore.runTransaction(async (transaction) => {
-    const [forAddress, fromNetwork] = await Promise.all([
-      countIn(transaction, open.where('email', '==', owner.email)),
-      countIn(transaction, open.where('networkHash', '==', owner.networkHash)),
-    ]);
-    if (
-      forAddress >= LIMITS.openSignInCodesPerAddress ||
-      fromNetwork >= LIMITS.openSignInCodesPerNetwork
-    ) {
-      throw new HttpsError(
-        'resource-exhausted',
-        `Too many links were asked for. Use one of them, or try again in ${LIMITS.signInCodeMinutes} minutes.`,
-      );
-    }
-    transaction.create(reference, {
-      ...owner,
-      expiresAt: addMinutes(now, LIMITS.signInCodeMinutes),
-    });
-  });
+  const [forAddress, fromNetwork] = await Promise.all([
+    open.where('email', '==', owner.email).count().get(),
+    open.where('networkHash', '==', owner.networkHash).count().get(),
+  ]);
+  if (
+    forAddress.data().count > LIMITS.openSignInCodesPerAddress ||
+    fromNetwork.data().count > LIMITS.openSignInCodesPerNetwork
+  ) {
+    await reference.delete();
+    throw new HttpsError(
+      'resource-exhausted',
+      `Too many links were asked for. Use one of them, or try again in ${LIMITS.signInCodeMinutes} minutes.`,
+    );
+  }
 }
 
 function letter(link: string): string {
