@@ -59,13 +59,15 @@ export class SessionStore extends Store<Session> {
     };
   }
 
-  /** Afterwards the server is asked afresh, so that "no handle" is not shown while the news travels. */
+  /** The profile is not watched meanwhile, so that a "no profile" cannot cross with its creation. */
   async claimHandle(handle: string): Promise<void> {
-    await claimHandle(this.client, { handle, language: deviceLanguage() });
-    if (!this.device || this.state.stage === 'member') return;
+    const { device } = this;
     this.stopWatching?.();
-    this.setState({ stage: 'connecting', device: this.device });
-    this.watch(this.device);
+    try {
+      await claimHandle(this.client, { handle, language: deviceLanguage() });
+    } finally {
+      if (device && device === this.device) this.watch(device);
+    }
   }
 
   /** Also removes the account's data from this phone, waiting edits included. */
