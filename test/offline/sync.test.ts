@@ -178,6 +178,19 @@ describe('when the phone’s storage is full', () => {
 
     expect(phone.idsIn(crate.id)).toEqual(['b', 'a', 'c', 'd']);
   });
+
+  it('stores the titles that did not fit along with the next one', async () => {
+    const [first, second] = [await createAlbum(), await createAlbum()];
+    await editElsewhere(member, crate.id, adding([first]));
+    await eventually(() => expect(phone.albums.state.get(first.id)).toBeDefined());
+
+    phone.storage.isFull = false;
+    await editElsewhere(member, crate.id, adding([second]));
+    await eventually(() => expect(phone.albums.state.get(second.id)).toBeDefined());
+    await phone.restart();
+
+    expect(phone.albums.state.get(first.id)).toMatchObject({ title: first.title });
+  });
 });
 
 it('stays inside Android’s default storage limits with 50 collections of 10,000 different albums', async () => {

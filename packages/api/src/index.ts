@@ -14,6 +14,7 @@ export * from './lists/public-collections';
 export * from './lists/pull-list';
 export * from './lists/send-edit';
 export * from './media-store';
+export * from './own-ids';
 export * from './reviews/feed';
 export * from './reviews/likes';
 export * from './reviews/logs';

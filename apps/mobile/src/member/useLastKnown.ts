@@ -1,9 +1,8 @@
-import { showToast } from '@cratefold/ui';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
 import { useEffect } from 'react';
 
-import { DEVICE_WRITE_FAILED } from '@/offline/Library';
+import { tellOfFailedWrite } from '@/offline/tellOfFailedWrite';
 
 import { useMember } from './MemberProvider';
 
@@ -21,9 +20,7 @@ export function useLastKnown<Value>(name: string, latest: Value | undefined): Va
   useEffect(() => {
     if (latest === undefined || !stored || isEqual(stored[0], latest)) return;
     queries.setQueryData(['lastKnown', name], [latest]);
-    device
-      .write({ [name]: latest })
-      .catch(() => showToast(DEVICE_WRITE_FAILED, { tone: 'danger' }));
+    device.write({ [name]: latest }).catch(tellOfFailedWrite);
   }, [device, queries, name, latest, stored]);
 
   return latest ?? stored?.[0];

@@ -5,6 +5,8 @@ export type Storage = Pick<
   'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
 >;
 
+export const DEVICE_WRITE_FAILED = 'Could not save to this phone. Is its storage full?';
+
 const ACCOUNTS = 'cratefold/accounts/';
 
 /** Part of every key, so that a later format can find and migrate what this one stored. */

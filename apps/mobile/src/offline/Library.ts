@@ -12,6 +12,7 @@ import last from 'lodash/last';
 
 import { Store } from '@/state/Store';
 
+import { DEVICE_WRITE_FAILED } from './DeviceStore';
 import type { LibraryFiles, StoredLibrary } from './LibraryFiles';
 
 export type Lists = ReadonlyMap<ListId, List>;
@@ -26,8 +27,6 @@ export interface LibraryState {
   /** False until this phone has once fetched everything, when "no lists" may mean "not yet". */
   hasSynced: boolean;
 }
-
-export const DEVICE_WRITE_FAILED = 'Could not save to this phone. Is its storage full?';
 
 function withList(lists: Lists, listId: ListId, list: List | undefined): Lists {
   const changed = new Map(lists);

@@ -14,7 +14,8 @@ import type { Edit, ListId } from '@cratefold/contracts';
 import chunk from 'lodash/chunk';
 
 import { describeEdit } from './describeEdit';
-import { DEVICE_WRITE_FAILED, type Library } from './Library';
+import { DEVICE_WRITE_FAILED } from './DeviceStore';
+import type { Library } from './Library';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;

@@ -1,37 +1,29 @@
 import type { AlbumSummary, List } from '@cratefold/contracts';
-import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 
-import { hashOf } from '@/state/hashOf';
 import type { Lookup } from '@/state/Lookup';
 
 import type { DeviceStore } from './DeviceStore';
 import type { Lists } from './Library';
-
-const PARTS = 64;
-
-function partOf(album: AlbumSummary): string {
-  return `albums/${hashOf(album.id) % PARTS}`;
-}
+import { PartedFile } from './PartedFile';
 
 /** Keeps the title and artist of every album in the library on the device. */
 export class OfflineAlbums {
   readonly needed = new Set<string>();
   private readonly seenLists = new WeakSet<List>();
-  private readonly saved = new Map<string, AlbumSummary>();
+  private readonly file: PartedFile<AlbumSummary>;
 
   constructor(
-    private readonly device: DeviceStore,
+    device: DeviceStore,
     private readonly albums: Lookup<AlbumSummary>,
-  ) {}
+  ) {
+    this.file = new PartedFile(device, 'albums', (album) => album.id);
+  }
 
-  /** An album that has left the library is dropped when its part is next written. */
   async load(lists: Lists): Promise<void> {
-    const stored = (await this.device.readAll<AlbumSummary[]>('albums/')).flat();
     this.need(lists);
-    for (const album of stored) if (this.needed.has(album.id)) this.saved.set(album.id, album);
-    this.albums.put([...this.saved]);
+    const stored = await this.file.load((album) => this.needed.has(album.id));
+    this.albums.put(stored.map((album) => [album.id, album]));
   }
 
   /** Notes the albums of these lists, and gives those that were not needed before. */
@@ -48,14 +40,15 @@ export class OfflineAlbums {
     return added;
   }
 
-  /** Writes the needed albums that are known and differ from what is on the device. */
-  async save(): Promise<void> {
-    const changed = [...this.needed]
+  /** Writes those of these albums that are needed, known, and not yet on the device as they are. */
+  async save(albumIds: string[]): Promise<void> {
+    const changed = albumIds
+      .filter((id) => this.needed.has(id))
       .flatMap((id) => this.albums.state.get(id) ?? [])
-      .filter((album) => !isEqual(album, this.saved.get(album.id)));
+      .filter((album) => !isEqual(album, this.file.get(album.id)));
     if (changed.length === 0) return;
 
-    for (const album of changed) this.saved.set(album.id, album);
-    await this.device.write(pick(groupBy([...this.saved.values()], partOf), changed.map(partOf)));
+    for (const album of changed) this.file.put(album);
+    await this.file.save();
   }
 }

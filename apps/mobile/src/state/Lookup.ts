@@ -7,6 +7,8 @@ export type Known<Item> = ReadonlyMap<string, Item | null>;
 
 /** Things of one kind by id. The ids that a screen's rows ask for are fetched together. */
 export class Lookup<Item> extends Store<Known<Item>> {
+  /** Tells a listener which items have just arrived. */
+  lastPutIds: string[] = [];
   private readonly loader = new DataLoader((ids: readonly string[]) => this.fetch(ids));
 
   constructor(
@@ -19,6 +21,7 @@ export class Lookup<Item> extends Store<Known<Item>> {
   put(items: [id: string, item: Item | null][]): void {
     const known = new Map(this.state);
     for (const [id, item] of items) known.set(id, item);
+    this.lastPutIds = items.map(([id]) => id);
     this.setState(known);
   }
 

@@ -3,6 +3,7 @@ import {
   collection,
   doc,
   documentId,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -55,6 +56,12 @@ export async function getSnapshots(
 
 export async function getAll<Data>(matching: Query, deadlineSeconds?: number): Promise<Data[]> {
   return (await getSnapshots(matching, deadlineSeconds)).map(dataOf<Data>);
+}
+
+/** Billed as one read for each 1,000 documents counted. */
+export async function getCount(matching: Query): Promise<number> {
+  const reply = await withDeadline(getCountFromServer(matching));
+  return reply.data().count;
 }
 
 /** The documents with these ids, in the same order, with null for each that does not exist. */

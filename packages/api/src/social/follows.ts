@@ -2,13 +2,8 @@ import { paths } from '@cratefold/contracts';
 import { collection, collectionGroup, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import type { Client, UserClient } from '../client';
-import { getAll, getOne, getPage, type Cursor, type Page } from '../shared/read';
+import { getOne, getPage, type Cursor, type Page } from '../shared/read';
 import { setPresence } from '../shared/write';
-
-export async function getMyFolloweeIds({ db, uid }: UserClient): Promise<string[]> {
-  const follows = await getAll<{ id: string }>(collection(db, paths.following(uid)));
-  return follows.map((follow) => follow.id);
-}
 
 export async function isFollowing(client: UserClient, followeeId: string): Promise<boolean> {
   return (await getOne(client, `${paths.following(client.uid)}/${followeeId}`)) !== null;

@@ -11,10 +11,9 @@ import {
   type Unsubscribe,
 } from '@cratefold/api';
 import type { Profile } from '@cratefold/contracts';
-import { showToast } from '@cratefold/ui';
 
 import type { DeviceStore } from '@/offline/DeviceStore';
-import { DEVICE_WRITE_FAILED } from '@/offline/Library';
+import { tellOfFailedWrite } from '@/offline/tellOfFailedWrite';
 import { watchConnection } from '@/services/connection';
 import { deviceLanguage } from '@/services/locale';
 import { Store } from '@/state/Store';
@@ -27,10 +26,6 @@ export type Session =
   | { stage: 'member'; profile: Profile; device: DeviceStore };
 
 const RETRY_MS = 5000;
-
-function tellOfFailedWrite(): void {
-  showToast(DEVICE_WRITE_FAILED, { tone: 'danger' });
-}
 
 /** Who is using the app, from the first launch to the farewell. */
 export class SessionStore extends Store<Session> {

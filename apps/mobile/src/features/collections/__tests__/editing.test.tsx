@@ -1,4 +1,3 @@
-import { rateAlbum } from '@cratefold/api';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAlbum, createAlbums, createCollection } from '@test/builders';
 import { createMember } from '@test/clients';
@@ -152,14 +151,6 @@ describe('in a collection', () => {
 
     await expectToSee('1–60 characters');
   });
-});
-
-it('counts the albums heard', async () => {
-  await rateAlbum(member, 'Arc', null);
-
-  await tap('Library', 'Best');
-
-  await expectToSee('Heard 1 of 3');
 });
 
 it('shows a hidden album as no longer available', async () => {

@@ -20,6 +20,7 @@ import { DragList } from '@/components/lists/DragList';
 
 import { SORT_NAMES, type Item } from '../arrange';
 import type { CollectionView } from '../hooks/useCollectionView';
+import { SortNotice } from './SortNotice';
 
 const COLUMNS = 3;
 
@@ -75,6 +76,7 @@ export function CollectionBody({
           )}
         </ChipBar>
       )}
+      {sort !== 'stored' && <SortNotice order={view.order} />}
     </Stack>
   );
 

@@ -16,7 +16,8 @@ export function KeepOrderChip({
 }): ReactElement | null {
   const { edit } = useListEditor(collectionId);
   const [isAsking, setIsAsking] = useState(false);
-  const { sort, order, change } = view;
+  const { sort, change } = view;
+  const order = view.order.data;
   if (sort === 'stored' || !order) return null;
 
   return (

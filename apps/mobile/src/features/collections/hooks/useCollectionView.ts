@@ -1,10 +1,13 @@
 import type { Entry } from '@cratefold/contracts';
 import { useDeferredValue, useState } from 'react';
 
-import { useMember } from '@/member';
+import type { Remote } from '@/hooks/remote';
+import { useMember, useOwnIds } from '@/member';
 import { useLookupAll } from '@/state/useLookup';
 
 import { filterItems, sortItems, type Item, type Sort } from '../arrange';
+
+const SORTS_BY_ALBUM: Sort[] = ['title', 'artist', 'year'];
 
 interface ViewOptions {
   sort: Sort;
@@ -17,8 +20,8 @@ export interface CollectionView extends ViewOptions {
   change: (options: Partial<ViewOptions>) => void;
   /** Sorted and filtered. */
   items: Item[];
-  /** Every album in the sorted order. Undefined while something that the sort needs is missing. */
-  order: string[] | undefined;
+  /** Every album in the sorted order, once all that the sort needs has arrived. */
+  order: Remote<string[]>;
   /** How many the viewer has logged, once that is known. */
   heard: number | undefined;
 }
@@ -34,9 +37,11 @@ export function useCollectionView(entries: Entry[]): CollectionView {
   const { sort, filter } = options;
 
   const ids = entries.map((entry) => entry.albumId);
-  const needsAlbums = sort !== 'stored' || filter !== null;
+  const needsAlbums = SORTS_BY_ALBUM.includes(sort) || filter !== null;
   const albums = useLookupAll(member.albums, needsAlbums ? ids : []);
-  const logs = useLookupAll(member.logs, ids);
+  const logs = useLookupAll(member.logs, sort === 'rating' ? ids : []);
+  const { data: heard } = useOwnIds('heard');
+  const sortFacts = sort === 'rating' ? logs : albums;
 
   const sorted = sortItems(entries, sort, { albums: albums.known, logs: logs.known });
   const typed = useDeferredValue(filter ?? '');
@@ -44,7 +49,7 @@ export function useCollectionView(entries: Entry[]): CollectionView {
     ...options,
     change: (changes) => setOptions({ ...options, ...changes }),
     items: filterItems(sorted, typed, albums.known),
-    order: (sort === 'rating' ? logs : albums).data && sorted.map((item) => item.id),
-    heard: logs.data && ids.filter((id) => logs.known.get(id)).length,
+    order: { ...sortFacts, data: sortFacts.data && sorted.map((item) => item.id) },
+    heard: heard && ids.filter((id) => heard.has(id)).length,
   };
 }

@@ -1,25 +1,18 @@
 import { isFollowing, isFollowingArtist, setFollowing, setFollowingArtist } from '@cratefold/api';
 import { Button } from '@cratefold/ui';
 import { useQueryClient } from '@tanstack/react-query';
-import union from 'lodash/union';
-import without from 'lodash/without';
 import type { ReactElement } from 'react';
 
 import { useToggle, type Toggle } from '@/hooks/useToggle';
 import { useMember } from '@/member';
 
-import { followeesQuery } from '../followeesQuery';
-
 export function FollowMemberButton({ uid }: { uid: string }): ReactElement {
-  const { client } = useMember();
+  const { client, followees } = useMember();
   const queries = useQueryClient();
 
   async function change(isOn: boolean): Promise<void> {
     await setFollowing(client, uid, isOn);
-    queries.setQueryData<string[]>(
-      followeesQuery(client).queryKey,
-      (ids) => ids && (isOn ? union(ids, [uid]) : without(ids, uid)),
-    );
+    followees.mark(uid, isOn);
     void queries.invalidateQueries({ queryKey: ['follows'] });
     void queries.invalidateQueries({ queryKey: ['albumReviews'] });
   }

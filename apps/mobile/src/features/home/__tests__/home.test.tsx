@@ -54,6 +54,17 @@ it('takes someone’s reviews out of the feed when they are unfollowed', async (
   await expectToSee('Follow people to see their reviews');
 });
 
+it('picks up a follow that was made on another phone between two starts', async () => {
+  const review = await createReview(friend, await createAlbum());
+  const phone = await launch(member);
+  await expectToSee('Follow people to see their reviews');
+
+  await setFollowing(member, friend.uid, true);
+  phone.restart();
+
+  await expectToSee(review.body);
+});
+
 it('shows a banner offline', async () => {
   const phone = await launch(member);
   await expectToSee('Friends');

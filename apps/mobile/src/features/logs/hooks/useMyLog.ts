@@ -11,10 +11,11 @@ export function useMyLog(albumId: string): Remote<Log | null> {
 
 /** Call after saving or deleting a log or its review, so that every screen shows the change. */
 export function useLogChanged(): (albumId: string, log: Log | null) => void {
-  const { client, logs } = useMember();
+  const { client, logs, heard } = useMember();
   const queries = useQueryClient();
   return (albumId, log) => {
     logs.put([[albumId, log]]);
+    heard.mark(albumId, log !== null);
     void queries.invalidateQueries({ queryKey: ['albumReviews', albumId] });
     void queries.invalidateQueries({ queryKey: ['listening', client.uid] });
   };

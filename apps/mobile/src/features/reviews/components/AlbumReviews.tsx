@@ -1,12 +1,10 @@
 import { getAlbumReviews } from '@cratefold/api';
 import { ALL_REVIEWS, type ReviewFilter } from '@cratefold/contracts';
 import { EmptyState, SectionHeading } from '@cratefold/ui';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { PagedList } from '@/components/remote/PagedList';
 import { ReviewCard, reviewKey } from '@/components/reviews/ReviewCard';
-import { followeesQuery } from '@/features/follows';
 import { usePages } from '@/hooks/usePages';
 import { useMember, usePreferences } from '@/member';
 import { useAppNavigation } from '@/navigation/routes';
@@ -20,17 +18,14 @@ export function AlbumReviews({
   albumId: string;
   header: ReactElement;
 }): ReactElement {
-  const { client } = useMember();
+  const { client, followees } = useMember();
   const navigation = useAppNavigation();
-  const queries = useQueryClient();
   const [preferences] = usePreferences();
   const [chosenFilter, setFilter] = useState<ReviewFilter>();
   const filter = chosenFilter ?? preferences.reviewFilter;
 
   const reviews = usePages(['albumReviews', albumId, filter], async (after) => {
-    const friendIds = filter.friendsOnly
-      ? await queries.ensureQueryData(followeesQuery(client))
-      : [];
+    const friendIds = filter.friendsOnly ? [...(await followees.pull()).ids] : [];
     return getAlbumReviews(client, { albumId, filter, friendIds }, after);
   });
 
