@@ -60,7 +60,7 @@ test('3. Rate and review', async () => {
   await launch(member);
   await openAlbum(await createAlbum());
 
-  await tap('Write review', '4.5 stars');
+  await tap('Write review', '5 stars', '4.5 stars');
   await type('Review', 'Not a wasted minute.');
   await tap('Save');
 

@@ -10,31 +10,39 @@ interface StarInputProps {
   onChange: (rating: number | null) => void;
 }
 
-/** A star's left side gives the half. Tapping the chosen rating again clears it. */
+/** Half a star is too narrow for a thumb, so taps on one star give the whole, the half, and none. */
+function ratingAfterTap(place: number, rating: number | null): number | null {
+  if (rating === place) return place - 0.5;
+  if (rating === place - 0.5) return null;
+  return place;
+}
+
+function captionFor(rating: number | null): string {
+  if (rating === null) return 'Not rated · tap a star twice for a half';
+  const next = ratingAfterTap(Math.ceil(rating), rating);
+  return `${rating} of 5 · tap again ${next === null ? 'to clear' : `for ${next}`}`;
+}
+
 export function StarInput({ value, onChange }: StarInputProps): ReactElement {
   return (
     <Stack centered gap="xs">
-      <View role="radiogroup" style={styles.stars}>
-        {WHOLE_STARS.map((place) => (
-          <View key={place} style={styles.star}>
-            <Star place={place} rating={value ?? 0} size={44} />
-            <View style={styles.halves}>
-              {[place - 0.5, place].map((rating) => (
-                <Touchable
-                  key={rating}
-                  role="radio"
-                  label={countOf(rating, 'star')}
-                  aria-checked={rating === value}
-                  onPress={() => onChange(rating === value ? null : rating)}
-                  style={styles.half}
-                />
-              ))}
-            </View>
-          </View>
-        ))}
+      <View style={styles.stars}>
+        {WHOLE_STARS.map((place) => {
+          const next = ratingAfterTap(place, value);
+          return (
+            <Touchable
+              key={place}
+              label={next === null ? 'Clear the rating' : countOf(next, 'star')}
+              onPress={() => onChange(next)}
+              style={styles.star}
+            >
+              <Star place={place} rating={value ?? 0} size={44} />
+            </Touchable>
+          );
+        })}
       </View>
-      <Text variant="small" color="secondary">
-        {value === null ? 'Not rated' : `${value} of 5 · tap it again to clear`}
+      <Text variant="small" color="secondary" centered aria-live="polite">
+        {captionFor(value)}
       </Text>
     </Stack>
   );
@@ -43,6 +51,4 @@ export function StarInput({ value, onChange }: StarInputProps): ReactElement {
 const styles = StyleSheet.create({
   stars: { alignSelf: 'stretch', flexDirection: 'row' },
   star: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center' },
-  halves: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  half: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-/** A key for each rating. A tap here is final, and half a star is too small a target for that. */
+/** A key for each rating. One tap is final here, so a half cannot take two as it does on the stars. */
 export function RatingPad({ onRate }: { onRate: (rating: number) => void }): ReactElement {
   return (
     <Stack gap="sm">
