@@ -1,4 +1,4 @@
-import { syncPreferences } from '@cratefold/api';
+import { syncPreferences, type PreferenceChanges } from '@cratefold/api';
 import { ALL_REVIEWS, type Preferences } from '@cratefold/contracts';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
@@ -8,15 +8,15 @@ import { deviceCurrency } from '@/services/locale';
 import { useMember } from './MemberProvider';
 import { useLastKnown } from './useLastKnown';
 
-const KEY = ['preferences'];
+const KEY = ['preferences'] as const;
 
-export function usePreferences(): [Preferences, change: (changes: Partial<Preferences>) => void] {
+export function usePreferences(): [Preferences, change: (changes: PreferenceChanges) => void] {
   const { client } = useMember();
   const queries = useQueryClient();
   const defaults = { reviewFilter: ALL_REVIEWS, currency: deviceCurrency() };
 
   const { data } = useQuery({ queryKey: KEY, queryFn: () => syncPreferences(client, defaults) });
-  const change = useAction(async (changes: Partial<Preferences>) => {
+  const change = useAction(async (changes: PreferenceChanges) => {
     queries.setQueryData(KEY, await syncPreferences(client, defaults, changes));
   });
   return [useLastKnown('preferences', data) ?? defaults, change.run];

@@ -16,8 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { handle, role } = useMyProfile();
   const [{ reviewFilter, currency }, change] = usePreferences();
   const exporting = useExport();
-  const filterBy = (changes: Partial<ReviewFilter>): void =>
-    change({ reviewFilter: { ...reviewFilter, ...changes } });
+  const filterBy = (changes: Partial<ReviewFilter>): void => change({ reviewFilter: changes });
 
   return (
     <BackScreen title="Settings">
