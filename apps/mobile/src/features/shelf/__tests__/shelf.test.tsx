@@ -73,6 +73,17 @@ it('shows the last known estimates offline', async () => {
   await expectTotal('$30.00');
 });
 
+it('does not say "No estimate" of a copy that it has not been able to value', async () => {
+  await tap('Valued');
+  phone.loseSignal();
+
+  await tap('Mint', 'Save');
+  await expectToSee('Vinyl · Mint');
+  await tap('Valued');
+
+  await expectToSee('Not valued yet');
+});
+
 it('saves a price with a decimal comma offline, and sends it later', async () => {
   await tap('Valued');
   phone.loseSignal();

@@ -4,24 +4,35 @@ import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '@/navigation/routes';
 
-import { useEstimates } from '../hooks/useEstimates';
+import { useEstimates, type Estimates } from '../hooks/useEstimates';
 import type { OwnedItem } from '../hooks/useShelf';
+
+function wordsFor(item: OwnedItem, estimates: Estimates): { headline: string; basis: string } {
+  const estimate = estimates.of(item);
+  if (estimate === undefined) {
+    return { headline: 'Not valued yet', basis: 'Its sale reports have not been checked yet.' };
+  }
+  if (estimate === null) {
+    return { headline: 'No estimate', basis: 'An estimate needs three recent sale reports.' };
+  }
+  const reports = countOf(estimate.reportCount, 'sale report');
+  return {
+    headline: formatMoney(estimate.value, estimates.currency),
+    basis: `For a ${CONDITION_NAMES[item.condition]} copy, from ${reports} in the last ${VALUATION_MONTHS} months.`,
+  };
+}
 
 export function EstimateCard({ item }: { item: OwnedItem }): ReactElement {
   const navigation = useAppNavigation();
-  const { of, currency } = useEstimates();
-  const estimate = of(item);
+  const estimates = useEstimates();
+  const { headline, basis } = wordsFor(item, estimates);
   const { albumId, condition } = item;
 
   return (
     <Card gap="sm">
-      <Text variant={estimate ? 'title' : 'heading'}>
-        {estimate ? formatMoney(estimate.value, currency) : 'No estimate'}
-      </Text>
+      <Text variant={estimates.of(item) ? 'title' : 'heading'}>{headline}</Text>
       <Text variant="small" color="secondary">
-        {estimate
-          ? `For a ${CONDITION_NAMES[condition]} copy, from ${countOf(estimate.reportCount, 'sale report')} in the last ${VALUATION_MONTHS} months.`
-          : 'An estimate needs three recent sale reports.'}
+        {basis}
       </Text>
       <Button
         tone="secondary"
