@@ -1,5 +1,7 @@
-import { ActionSheet, Button } from '@cratefold/ui';
+import { sizes } from '@cratefold/theme';
+import { ActionSheet, Button, Text } from '@cratefold/ui';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useMember } from '@/member';
 import { useAppNavigation } from '@/navigation/routes';
@@ -11,18 +13,26 @@ import type { AlbumSoFar } from '../hooks/useAlbum';
 export function ArtistLink({ album }: { album: AlbumSoFar }): ReactElement {
   const navigation = useAppNavigation();
   const [isAsking, setIsAsking] = useState(false);
-  const ids = album.artistIds ?? [];
+  const { artistId: firstId, artistIds: ids = [], artistName } = album;
   const { known } = useLookupAll(useMember().artists, ids.length > 1 ? ids : []);
   const open = (artistId: string): void => navigation.navigate('Artist', { artistId });
 
+  // The copy on the phone has only the name.
+  if (!firstId) {
+    return (
+      <View style={styles.name}>
+        <Text bold centered>
+          {artistName}
+        </Text>
+      </View>
+    );
+  }
   return (
     <>
       <Button
         tone="ghost"
-        label={album.artistName}
-        onPress={() =>
-          ids.length > 1 ? setIsAsking(true) : album.artistId && open(album.artistId)
-        }
+        label={artistName}
+        onPress={() => (ids.length > 1 ? setIsAsking(true) : open(firstId))}
       />
       {isAsking && (
         <ActionSheet
@@ -36,3 +46,7 @@ export function ArtistLink({ album }: { album: AlbumSoFar }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { minHeight: sizes.touch, justifyContent: 'center' },
+});
