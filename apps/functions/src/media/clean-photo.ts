@@ -7,6 +7,8 @@ const MOST_STORED_BYTES = 900_000;
 /** Grainy photos need the lower quality to fit. */
 const JPEG_QUALITIES = [82, 55];
 
+const NOT_A_PHOTO = 'Photos must be JPEG or PNG';
+
 function refusal(message: string): HttpsError {
   return new HttpsError('invalid-argument', message);
 }
@@ -16,14 +18,11 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
   // Loaded here, so that the other Functions start without its native library.
   const { default: sharp } = await import('sharp');
 
-  const header =
-    upload.length > 0
-      ? await sharp(upload)
-          .metadata()
-          .catch(() => null)
-      : null;
-  if (header?.format !== 'jpeg' && header?.format !== 'png')
-    throw refusal('Photos must be JPEG or PNG');
+  if (upload.length === 0) throw refusal(NOT_A_PHOTO);
+  const header = await sharp(upload)
+    .metadata()
+    .catch(() => null);
+  if (header?.format !== 'jpeg' && header?.format !== 'png') throw refusal(NOT_A_PHOTO);
   if (header.width * header.height > LIMITS.photoPixels) {
     throw refusal(`Photos can have at most ${LIMITS.photoPixels / 1_000_000} megapixels`);
   }

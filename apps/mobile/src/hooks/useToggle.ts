@@ -18,6 +18,8 @@ export function useToggle(
   const { data: isOn = false } = useQuery({ queryKey, queryFn: get });
   const change = useAction(async (wanted: boolean) => {
     await set(wanted);
+    // A first read that is still out would put the old answer back.
+    await queries.cancelQueries({ queryKey });
     queries.setQueryData(queryKey, wanted);
   });
   return { isOn, isBusy: change.isRunning, flip: () => change.run(!isOn) };

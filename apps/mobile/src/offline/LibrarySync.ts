@@ -78,14 +78,19 @@ export class LibrarySync {
   private wake(): void {
     if (this.work || !this.isAdmitted) return;
     const edit = this.options.library.nextToSend();
-    const step = edit ? this.send(edit) : this.unseenRevisions && this.pull(this.unseenRevisions);
-    this.work = step
-      ?.then(() => void (this.failures = 0))
-      .catch(() => this.reconnectLater())
-      .finally(() => {
-        this.work = undefined;
-        this.wake();
-      });
+    if (edit) this.work = this.finish(this.send(edit));
+    else if (this.unseenRevisions) this.work = this.finish(this.pull(this.unseenRevisions));
+  }
+
+  private async finish(step: Promise<void>): Promise<void> {
+    try {
+      await step;
+      this.failures = 0;
+    } catch {
+      this.reconnectLater();
+    }
+    this.work = undefined;
+    this.wake();
   }
 
   private async send(edit: Edit): Promise<void> {

@@ -1,5 +1,7 @@
 import DataLoader from 'dataloader';
 
+import type { QueryName } from '@/hooks/queryNames';
+
 import { Store } from './Store';
 
 /** Null for an id that the server does not have. */
@@ -12,7 +14,7 @@ export class Lookup<Item> extends Store<Known<Item>> {
   private readonly loader = new DataLoader((ids: readonly string[]) => this.fetch(ids));
 
   constructor(
-    readonly name: string,
+    readonly name: QueryName,
     private readonly fetchMany: (ids: readonly string[]) => Promise<(Item | null)[]>,
   ) {
     super(new Map());

@@ -5,10 +5,6 @@ import type { Client, UserClient } from '../client';
 import { getOne, getPage, type Cursor, type Page } from '../shared/read';
 import { setPresence } from '../shared/write';
 
-export async function isFollowing(client: UserClient, followeeId: string): Promise<boolean> {
-  return (await getOne(client, `${paths.following(client.uid)}/${followeeId}`)) !== null;
-}
-
 export function setFollowing(
   client: UserClient,
   followeeId: string,

@@ -1,2 +1,1 @@
 export { SessionProvider, useSession, useSessionStore } from './SessionProvider';
-export type { Session } from './SessionStore';

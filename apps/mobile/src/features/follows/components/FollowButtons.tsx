@@ -1,55 +1,49 @@
-import { isFollowing, isFollowingArtist, setFollowing, setFollowingArtist } from '@cratefold/api';
+import { isFollowingArtist, setFollowing, setFollowingArtist } from '@cratefold/api';
 import { Button } from '@cratefold/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/hooks/useAction';
 import { useToggle, type Toggle } from '@/hooks/useToggle';
-import { useMember } from '@/member';
+import { useMember, useOwnIds } from '@/member';
 
 export function FollowMemberButton({ uid }: { uid: string }): ReactElement {
   const { client, followees } = useMember();
   const queries = useQueryClient();
+  const isOn = useOwnIds('followees').data?.has(uid) ?? false;
 
-  async function change(isOn: boolean): Promise<void> {
-    await setFollowing(client, uid, isOn);
-    followees.mark(uid, isOn);
+  const change = useAction(async (wanted: boolean) => {
+    await setFollowing(client, uid, wanted);
+    followees.mark(uid, wanted);
     void queries.invalidateQueries({ queryKey: ['follows'] });
     void queries.invalidateQueries({ queryKey: ['albumReviews'] });
-  }
-  return (
-    <FollowButton
-      follow={useToggle(['isFollowing', uid], () => isFollowing(client, uid), change)}
-    />
-  );
+  });
+  return <FollowButton isOn={isOn} isBusy={change.isRunning} flip={() => change.run(!isOn)} />;
 }
 
 export function FollowArtistButton({ artistId }: { artistId: string }): ReactElement {
   const { client } = useMember();
   const queries = useQueryClient();
 
-  async function change(isOn: boolean): Promise<void> {
-    await setFollowingArtist(client, artistId, isOn);
-    void queries.invalidateQueries({ queryKey: ['follows'] });
-  }
-  return (
-    <FollowButton
-      follow={useToggle(
-        ['isFollowingArtist', artistId],
-        () => isFollowingArtist(client, artistId),
-        change,
-      )}
-    />
+  const follow = useToggle(
+    ['isFollowingArtist', artistId],
+    () => isFollowingArtist(client, artistId),
+    async (wanted) => {
+      await setFollowingArtist(client, artistId, wanted);
+      void queries.invalidateQueries({ queryKey: ['follows'] });
+    },
   );
+  return <FollowButton {...follow} />;
 }
 
-function FollowButton({ follow }: { follow: Toggle }): ReactElement {
+function FollowButton({ isOn, isBusy, flip }: Toggle): ReactElement {
   return (
     <Button
-      tone={follow.isOn ? 'secondary' : 'primary'}
-      icon={follow.isOn ? 'checkmark' : 'add'}
-      label={follow.isOn ? 'Following' : 'Follow'}
-      busy={follow.isBusy}
-      onPress={follow.flip}
+      tone={isOn ? 'secondary' : 'primary'}
+      icon={isOn ? 'checkmark' : 'add'}
+      label={isOn ? 'Following' : 'Follow'}
+      busy={isBusy}
+      onPress={flip}
     />
   );
 }

@@ -21,7 +21,7 @@ const LISTS_WITH_CONTENT = [
   'discover',
   'listening',
   'search',
-];
+] as const;
 
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const { id: reportId, albumId, authorId, reason } = report;

@@ -4,7 +4,7 @@ import {
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 
-const queryKey = ['photoAccess'];
+const queryKey = ['photoAccess'] as const;
 
 export function usePhotoAccess(): { isDenied: boolean; request: () => Promise<boolean> } {
   const queries = useQueryClient();
