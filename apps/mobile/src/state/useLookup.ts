@@ -5,6 +5,8 @@ import type { Remote } from '@/hooks/remote';
 import type { Known, Lookup } from './Lookup';
 import { useStore } from './Store';
 
+const RETRY_MS = 10_000;
+
 /** One item. A known one shows at once, and is fetched again when stale unless it `isSettled`. */
 export function useLookup<Item>(
   lookup: Lookup<Item>,
@@ -16,6 +18,8 @@ export function useLookup<Item>(
     queryKey: [lookup.name, id],
     queryFn: () => lookup.load(id),
     enabled: !(data && isSettled?.(data)),
+    // A row has no Retry button, and must not say "Loading…" for ever.
+    refetchInterval: ({ state }) => (state.error && data === undefined ? RETRY_MS : false),
   });
   return { data, error, refetch };
 }
