@@ -34,6 +34,11 @@ export function Card({
   return <View style={[styles.card, { gap: space[gap] }, inset && styles.inset]}>{children}</View>;
 }
 
+/** Undoes a padded parent's gutter, for rows that bring their own. */
+export function Bleed({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.bleed}>{children}</View>;
+}
+
 interface InlineProps extends Omit<StackProps, 'fill'> {
   wrap?: boolean;
   rowGap?: number;
@@ -66,6 +71,7 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   fill: { flex: 1 },
   inset: { marginHorizontal: space.gutter },
+  bleed: { marginHorizontal: -space.gutter },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   card: {

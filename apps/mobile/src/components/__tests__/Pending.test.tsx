@@ -20,5 +20,5 @@ it('does not show a skeleton for ever', () => {
 
   act(() => jest.advanceTimersByTime(15_000));
 
-  expect(screen.getByText('Still trying')).toBeOnTheScreen();
+  expect(screen.getByText(/not answering/)).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ export function AlbumTracks({ albumId }: { albumId: string }): ReactElement {
   return (
     <>
       <SectionHeading title="Tracks" />
-      {count === undefined && <Pending on={tracks} rows={2} />}
+      {count === undefined && <Pending on={tracks} rows={2} part="The tracks" />}
       {count === 0 && (
         <Stack inset>
           <Text color="secondary">No tracks are listed for this album.</Text>

@@ -1,9 +1,7 @@
 import type { Collection } from '@cratefold/contracts';
-import { space } from '@cratefold/theme';
-import { Button, Sheet } from '@cratefold/ui';
+import { Bleed, Button, Sheet } from '@cratefold/ui';
 import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useMembership } from '../hooks/useMembership';
 import { useMyCollections } from '../hooks/useMyCollections';
@@ -38,11 +36,11 @@ export function AddToCollectionSheet({
             label="New collection"
             onPress={() => setIsNaming(true)}
           />
-          <View style={styles.rows}>
+          <Bleed>
             {sortBy(collections, ({ id }) => openingOrder.indexOf(id)).map((collection) => (
               <TickRow key={collection.id} collection={collection} albumId={albumId} />
             ))}
-          </View>
+          </Bleed>
         </>
       )}
     </Sheet>
@@ -58,7 +56,3 @@ function TickRow({
 }): ReactElement {
   return <CollectionRow collection={collection} {...useMembership(collection.id, albumId)} />;
 }
-
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -space.gutter },
-});

@@ -36,7 +36,7 @@ export function Carousel({ chart }: { chart: Chart }): ReactElement {
           contentContainerStyle={styles.row}
         />
       ) : (
-        <Pending on={albums} rows={2} />
+        <Pending on={albums} rows={2} part="These albums" />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { deleteLog, rateAlbum } from '@cratefold/api';
 import type { Log } from '@cratefold/contracts';
-import { Button, Notice, Sheet } from '@cratefold/ui';
+import { Bleed, Button, Notice, Sheet } from '@cratefold/ui';
 import { useState, type ReactElement } from 'react';
 
 import { titleOf } from '@/components/albums/albumText';
@@ -33,7 +33,9 @@ export function RateSheet({
   return (
     <Sheet title={`Rate ${titleOf(album)}`} onClose={onClose}>
       {log.data === undefined ? (
-        <Pending on={log} rows={2} />
+        <Bleed>
+          <Pending on={log} rows={2} />
+        </Bleed>
       ) : (
         <RateForm albumId={albumId} log={log.data} onDone={finish} />
       )}

@@ -1,7 +1,7 @@
 import { resolveReport, watchReview } from '@cratefold/api';
 import type { Report, Review, ReviewId } from '@cratefold/contracts';
 import { space } from '@cratefold/theme';
-import { Badge, Button, Card, Inline, Notice, Text } from '@cratefold/ui';
+import { Badge, Bleed, Button, Card, Inline, Notice, Text } from '@cratefold/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +64,12 @@ function ReportedReview({ authorId, albumId }: ReviewId): ReactElement {
     watchReview(client, { authorId, albumId }, observer),
   );
 
-  if (review.data === undefined) return <Pending on={review} rows={1} />;
+  if (review.data === undefined)
+    return (
+      <Bleed>
+        <Pending on={review} rows={1} part="The review" />
+      </Bleed>
+    );
   if (review.data === null)
     return <Text color="secondary">The author has deleted this review.</Text>;
   return (

@@ -1,9 +1,7 @@
 import { LIMITS } from '@cratefold/contracts';
-import { space } from '@cratefold/theme';
-import { Icon, IconButton, SearchField, Stack, Text } from '@cratefold/ui';
+import { Bleed, Icon, IconButton, SearchField, Stack, Text } from '@cratefold/ui';
 import without from 'lodash/without';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AlbumRow, AlbumRowById } from '@/components/albums/AlbumRow';
 import { Pending } from '@/components/remote/Pending';
@@ -27,53 +25,51 @@ export function FavouritesField({ value, onChange }: FavouritesFieldProps): Reac
   }
 
   return (
-    <View style={styles.field}>
-      <Stack inset>
-        <Text variant="small" bold color="secondary">
-          Favourite albums · {value.length} of {LIMITS.favouriteAlbums}
-        </Text>
-      </Stack>
-      {value.map((albumId, index) => (
-        <AlbumRowById
-          key={albumId}
-          albumId={albumId}
-          onPress={undefined}
-          trailing={
-            <IconButton
-              bare
-              icon="close"
-              label={`Remove favourite ${index + 1}`}
-              onPress={() => onChange(without(value, albumId))}
-            />
-          }
-        />
-      ))}
-      {value.length < LIMITS.favouriteAlbums && (
+    <Bleed>
+      <Stack gap="xs">
         <Stack inset>
-          <SearchField
-            label="Add a favourite"
-            maxLength={LIMITS.searchQuery}
-            value={typed}
-            onChangeText={setTyped}
-          />
-          {search.query !== '' && suggestions?.length === 0 && (
-            <Text color="secondary">Nothing found.</Text>
-          )}
+          <Text variant="small" bold color="secondary">
+            Favourite albums · {value.length} of {LIMITS.favouriteAlbums}
+          </Text>
         </Stack>
-      )}
-      {!suggestions && <Pending on={search} rows={1} />}
-      {suggestions?.map((album) => (
-        <AlbumRow
-          key={album.id}
-          album={album}
-          end={<Icon name="add" color="accent" />}
-          onPress={() => add(album.id)}
-        />
-      ))}
-    </View>
+        {value.map((albumId, index) => (
+          <AlbumRowById
+            key={albumId}
+            albumId={albumId}
+            onPress={undefined}
+            trailing={
+              <IconButton
+                bare
+                icon="close"
+                label={`Remove favourite ${index + 1}`}
+                onPress={() => onChange(without(value, albumId))}
+              />
+            }
+          />
+        ))}
+        {value.length < LIMITS.favouriteAlbums && (
+          <Stack inset>
+            <SearchField
+              label="Add a favourite"
+              maxLength={LIMITS.searchQuery}
+              value={typed}
+              onChangeText={setTyped}
+            />
+            {search.query !== '' && suggestions?.length === 0 && (
+              <Text color="secondary">Nothing found.</Text>
+            )}
+          </Stack>
+        )}
+        {!suggestions && <Pending on={search} rows={1} part="The suggestions" />}
+        {suggestions?.map((album) => (
+          <AlbumRow
+            key={album.id}
+            album={album}
+            end={<Icon name="add" color="accent" />}
+            onPress={() => add(album.id)}
+          />
+        ))}
+      </Stack>
+    </Bleed>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: space.xs, marginHorizontal: -space.gutter },
-});

@@ -1,6 +1,6 @@
 import { nextSaleReportId, Refusal, reportSale, Unreachable } from '@cratefold/api';
 import { LIMITS, saleInput, today } from '@cratefold/contracts';
-import { ChoiceField, ChoiceRow, MenuGroup, showToast } from '@cratefold/ui';
+import { Bleed, ChoiceField, ChoiceRow, MenuGroup, showToast } from '@cratefold/ui';
 import type { ReactElement } from 'react';
 
 import { AlbumHeading } from '@/components/albums/AlbumHeading';
@@ -63,7 +63,9 @@ export function SaleReportScreen({ route, navigation }: ScreenProps<'SaleReport'
       {filed.data ? (
         <FiledSales reports={filed.data} onChanged={filed.changed} />
       ) : (
-        <Pending on={filed} rows={1} />
+        <Bleed>
+          <Pending on={filed} rows={1} part="Your earlier reports" />
+        </Bleed>
       )}
     </FormScreen>
   );
