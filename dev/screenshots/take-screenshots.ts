@@ -8,6 +8,7 @@ import { accountTour, newcomerTour } from './account-tours';
 import { catalogueTour, moderatorTour, socialTour } from './browsing-tours';
 import { collectionsTour, collectorTour } from './library-tours';
 import { Preview } from './preview';
+import { statesTour } from './states-tour';
 import { offlineTour, outageTour } from './trouble-tours';
 
 const TOURS = [
@@ -19,6 +20,7 @@ const TOURS = [
   newcomerTour,
   offlineTour,
   outageTour,
+  statesTour,
   accountTour,
 ];
 

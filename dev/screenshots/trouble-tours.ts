@@ -43,13 +43,4 @@ export async function outageTour(app: Preview): Promise<void> {
   await app.search('blue');
   await app.shoot('error-search');
   await app.visit('error-translation', 'Home', 'Review of Kind of Blue by Lado A', 'Translate');
-
-  await app.tap('Home');
-  await app.page.route(
-    ({ port }) => port === String(PORTS.firestore),
-    (request) => request.abort(),
-  );
-  await app.visit('loading-follows', 'Profile', 'Followers');
-  await app.control('Retry').waitFor({ timeout: 60_000 });
-  await app.shoot('error-follows');
 }
