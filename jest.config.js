@@ -1,6 +1,7 @@
 const { node, phone } = require('./test/support/presets');
 
-const withEmulators = ['<rootDir>/test/support/each-file.ts'];
+const withFirestore = ['<rootDir>/test/support/timers.ts'];
+const withEmulators = [...withFirestore, '<rootDir>/test/support/each-file.ts'];
 
 module.exports = {
   // One file at a time, because each ends by emptying the emulators.
@@ -9,7 +10,12 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...node, displayName: 'unit', testMatch: ['<rootDir>/{apps,packages,dev}/**/*.test.ts'] },
-    { ...node, displayName: 'rules', testMatch: ['<rootDir>/test/rules/*.test.ts'] },
+    {
+      ...node,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/test/rules/*.test.ts'],
+      setupFilesAfterEnv: withFirestore,
+    },
     {
       ...node,
       displayName: 'backend',
