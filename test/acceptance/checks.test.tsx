@@ -23,6 +23,7 @@ import {
   launch,
   openAlbum,
   openProfile,
+  pullToRefresh,
   scan,
   searchFor,
   signInAs,
@@ -93,6 +94,7 @@ test('5. Friends feed', async () => {
   await expectToSee(older.body);
 
   const newer = await createReview(other, await createAlbum());
+  pullToRefresh();
 
   await expectOrder([newer.body, older.body]);
 });

@@ -1,4 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { List } from '@cratefold/ui';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
 import sortBy from 'lodash/sortBy';
 
@@ -59,6 +66,19 @@ export async function flip(label: string) {
 
 export async function drag(listLabel: string, from: number, to: number) {
   fireEvent(await find(listLabel), 'reorder', { from, to });
+}
+
+/** The list of the screen that is in view. */
+function listInView() {
+  return screen.UNSAFE_getAllByType(List).findLast((list) => !isHiddenFromAccessibility(list));
+}
+
+export function scrollToEnd() {
+  fireEvent(listInView(), 'endReached');
+}
+
+export function pullToRefresh() {
+  act(() => listInView().props.refreshControl.props.onRefresh());
 }
 
 export async function scan(barcode: string) {

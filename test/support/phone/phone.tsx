@@ -21,14 +21,17 @@ export async function storedOnPhone() {
 }
 
 /** Starts the real app on a new phone, signed in as the member if one is given. One runs at a time. */
-export async function launch(member?, { language = 'en', link = null, ports = undefined } = {}) {
+export async function launch(
+  member?,
+  { language = 'en', link = null, ports = undefined, realServices = () => ({}) } = {},
+) {
   await putAway?.();
   await AsyncStorage.clear();
   const connection = await openConnection(ports);
   const client = member
     ? await signInAgain(member, connection.ports)
     : createVisitor(connection.ports);
-  const services = { client, ...createStandIns() };
+  const services = { client, ...createStandIns(), ...realServices(client) };
   putAway = async () => {
     putAway = undefined;
     if (!screen.isDetached) screen.unmount();
