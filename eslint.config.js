@@ -55,6 +55,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

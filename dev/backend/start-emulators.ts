@@ -58,8 +58,9 @@ export async function startEmulators({
 function configFileFor(host: string): string {
   if (host === LOOPBACK) return 'firebase.dev.json';
   const open = structuredClone(config);
-  for (const name of ['auth', 'firestore', 'functions'] as const)
+  for (const name of ['auth', 'firestore', 'functions'] as const) {
     open.emulators[name].host = '0.0.0.0';
+  }
   writeFileSync(path.join(ROOT, 'firebase.lan.json'), JSON.stringify(open));
   return 'firebase.lan.json';
 }

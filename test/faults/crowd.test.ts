@@ -77,7 +77,8 @@ it('keeps every count right while 50 members act at once and one deletes their a
 
   await eventually(expectCountsToEqualARecount, 120_000);
   expect(await read(starsReview.path)).toMatchObject({ likeCount: fans.length });
-  for (const fan of fans)
+  for (const fan of fans) {
     expect((await idsIn(paths.queue(fan.uid), 'position'))[0]).toBe(albums[2].id);
+  }
   expect(await tracesOf([leaver.uid, leaver.handle, leaver.email])).toEqual([]);
 }, 300_000);

@@ -97,8 +97,9 @@ it.each(CALLABLES)(
       ),
     ];
 
-    for (const request of requests)
+    for (const request of requests) {
       await expect(callRaw(moderator, name, request)).rejects.toMatchObject(CLEAR_REFUSAL);
+    }
   },
 );
 

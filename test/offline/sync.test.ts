@@ -80,8 +80,9 @@ it('follows a removal and an addition made elsewhere, which leave the size the s
 it('keeps the server’s order right when a gap is used up', async () => {
   const dropped = times(40, (index) => `new${index}`);
 
-  for (const id of dropped)
+  for (const id of dropped) {
     await phone.edit(crate.id, { ...adding(albums(id)), place: { afterId: 'a', index: 1 } });
+  }
   await phone.untilSent();
 
   expect(await onServer()).toEqual(['a', ...dropped.reverse(), 'b', 'c']);

@@ -38,8 +38,9 @@ describe.each([...SHARED_WITH_MEMBERS, ...PRIVATE])(
     });
 
     it('is refused with any field of the wrong type', async () => {
-      for (const field of Object.keys(data))
+      for (const field of Object.keys(data)) {
         await assertFails(owner.set(path, { ...data, [field]: { wrong: 'type' } }));
+      }
     });
   },
 );
@@ -52,8 +53,9 @@ describe.each(SHARED_WITH_MEMBERS)('reading $path', ({ path, data }) => {
   });
 
   it('is refused for those who are not members', async () => {
-    for (const other of [withoutProfile, signedOut, endedSession])
+    for (const other of [withoutProfile, signedOut, endedSession]) {
       await assertFails(other.get(path));
+    }
   });
 });
 

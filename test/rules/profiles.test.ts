@@ -9,8 +9,9 @@ const PATH = 'profiles/owner';
 describe('a profile', () => {
   it('is read by members alone', async () => {
     await assertSucceeds(stranger.get(PATH));
-    for (const other of [withoutProfile, signedOut, endedSession])
+    for (const other of [withoutProfile, signedOut, endedSession]) {
       await assertFails(other.get(PATH));
+    }
   });
 
   it('can be found missing by its own user, and by no other non-member', async () => {

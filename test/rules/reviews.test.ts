@@ -10,8 +10,9 @@ const FAR_AHEAD = new Date('2999-01-01');
 describe('a log', () => {
   it('takes every half star, and no rating at all', async () => {
     await seed({ [LOG.path]: LOG.data });
-    for (const rating of [...RATINGS, null])
+    for (const rating of [...RATINGS, null]) {
       await assertSucceeds(owner.update(LOG.path, { rating }));
+    }
   });
 
   it.each([0, 4.25, 5.5, '4'])('refuses the rating %p', async (rating) => {

@@ -52,6 +52,7 @@ it('hides reports from a moderator whose session has ended', async () => {
 
 it('shows a deletion to its owner alone, who has no profile by then', async () => {
   await assertSucceeds(withoutProfile.get('deletions/newcomer'));
-  for (const other of [stranger, moderator, signedOut])
+  for (const other of [stranger, moderator, signedOut]) {
     await assertFails(other.get('deletions/newcomer'));
+  }
 });

@@ -6,8 +6,9 @@ export async function walkDatabase(parent = db) {
   for (const collection of await parent.listCollections()) {
     // This also lists a deleted document that still has something below it.
     const references = await collection.listDocuments();
-    for (const snapshot of (await collection.get()).docs)
+    for (const snapshot of (await collection.get()).docs) {
       found[snapshot.ref.path] = snapshot.data();
+    }
     Object.assign(
       found,
       ...(await Promise.all(references.map((reference) => walkDatabase(reference)))),

@@ -40,6 +40,7 @@ function printSummary({ added, morePressings, updatedDocuments, skipped }: Impor
     `Merged ${countOf(morePressings, 'release')} into albums already there,`,
     `which changed ${countOf(updatedDocuments, 'document')}`,
   );
-  for (const [reason, count] of skipped)
+  for (const [reason, count] of skipped) {
     console.log(`Skipped ${countOf(count, 'release')}: ${reason}`);
+  }
 }

@@ -35,7 +35,8 @@ export function recountAlbum(db: Firestore, albumId: string): Promise<void> {
       // The score rises only on the hour, but a deleted log leaves it at once.
       trendingScore: Math.min(album.get('trendingScore') ?? 0, recentCount),
     };
-    if (!isEqual(pick(album.data(), Object.keys(counts)), counts))
+    if (!isEqual(pick(album.data(), Object.keys(counts)), counts)) {
       transaction.update(album.ref, counts);
+    }
   });
 }

@@ -14,8 +14,9 @@ export async function unlinkAddedAlbums(db: Firestore, uid: string): Promise<voi
       for (const snapshot of await transaction.getAll(...page.map(({ ref }) => ref))) {
         const album = { ...withId<Album>(snapshot), ...UNLINKED };
         transaction.update(snapshot.ref, UNLINKED);
-        if (!album.hidden)
+        if (!album.hidden) {
           transaction.set(db.doc(searchEntryPath('album', album.id)), albumEntry(album));
+        }
       }
     });
   }

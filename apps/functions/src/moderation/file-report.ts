@@ -7,8 +7,9 @@ import { memberTransaction } from '../shared/members';
 import { targetIdOf, targetPathOf } from './targets';
 
 export async function fileReport(db: Firestore, uid: string, input: ReportInput): Promise<void> {
-  if (input.authorId === uid)
+  if (input.authorId === uid) {
     throw new HttpsError('invalid-argument', 'You cannot report your own review');
+  }
   await spendAllowance(db, uid, 'reports');
 
   const report: Omit<Report, 'id'> = {

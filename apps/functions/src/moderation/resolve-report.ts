@@ -20,14 +20,16 @@ export async function resolveReport(
   member: Profile,
   { reportId, state }: ResolveReportInput,
 ): Promise<void> {
-  if (member.role !== 'moderator')
+  if (member.role !== 'moderator') {
     throw new HttpsError('permission-denied', 'Only moderators can do that');
+  }
 
   await db.runTransaction(async (transaction) => {
     const report = await transaction.get(db.collection(paths.reports).doc(reportId));
     if (report.get('state') === state) return;
-    if (report.get('state') !== 'open')
+    if (report.get('state') !== 'open') {
       throw new HttpsError('not-found', 'That report is no longer open');
+    }
 
     if (state === 'hidden') await hideTarget(db, transaction, withId<Report>(report));
     else transaction.update(report.ref, { state });

@@ -27,8 +27,9 @@ export async function translateReview(
     db.doc(paths.review(authorId, albumId)).get(),
     db.collection(paths.translations(authorId, albumId)).doc(to).get(),
   ]);
-  if (!review.exists || review.get('hidden'))
+  if (!review.exists || review.get('hidden')) {
     throw new HttpsError('not-found', 'That review is not available');
+  }
 
   const from = baseLanguage(review.get('language'));
   const sourceHash = sourceHashOf(review);

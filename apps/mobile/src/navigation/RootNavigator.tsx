@@ -25,8 +25,9 @@ export function RootNavigator(): ReactElement {
   function content(): ReactElement {
     // The sign-up form stays until its handle has been claimed or refused.
     if (session.stage === 'signedOut' || signUp.isUnderWay) {
-      if (link?.to === 'signIn')
+      if (link?.to === 'signIn') {
         return <OpeningLinkScreen key={link.code} code={link.code} onDone={dropLink} />;
+      }
       return <VisitorNavigator />;
     }
     switch (session.stage) {

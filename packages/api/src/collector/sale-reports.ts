@@ -28,8 +28,9 @@ export function reportSale(
   return write(client, async (transaction) => {
     const filed = await transaction.get(doc(client.db, paths.saleReports(client.uid), id));
     if (!filed.exists()) transaction.set(filed.ref, report);
-    else if (!isEqual(filed.data(), report))
+    else if (!isEqual(filed.data(), report)) {
       throw new Refusal('Your reports have just changed. Check them and try again.');
+    }
   });
 }
 

@@ -22,8 +22,9 @@ export function watchOne<Data>(
     doc(db, path),
     { includeMetadataChanges: true },
     (snapshot) => {
-      if (!snapshot.metadata.fromCache)
+      if (!snapshot.metadata.fromCache) {
         observer.next(snapshot.exists() ? dataOf<Data>(snapshot) : null);
+      }
     },
     observer.error,
   );

@@ -12,8 +12,9 @@ export function addEntries(entries: Entry[], edit: EditOf<'add'>): Entry[] {
     missing.delete(entry.id);
     return twin ? addAgain(entry, twin, edit.at) : entry;
   });
-  if (missing.size === 0 && present.every((entry, index) => entry === entries[index]))
+  if (missing.size === 0 && present.every((entry, index) => entry === entries[index])) {
     return entries;
+  }
 
   const created = [...missing.values()].map(({ id, albumId, fields = {} }) => ({
     ...fields,

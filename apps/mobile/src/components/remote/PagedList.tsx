@@ -41,8 +41,9 @@ export function PagedList<Item>({
 
 function Footer({ list }: { list: RemoteList<unknown> }): ReactElement | null {
   if (!list.data) return null;
-  if (list.error)
+  if (list.error) {
     return <RetryNotice text={describeError(list.error)} onRetry={list.loadMore ?? list.refetch} />;
+  }
   return (
     list.loadMore && (
       <Pending on={{ error: null, refetch: list.loadMore }} rows={1} part="The rest" />

@@ -21,8 +21,9 @@ interface PendingProps {
 export function Pending({ on, rows, part }: PendingProps): ReactElement {
   const isOnline = useIsOnline();
   if (!isOnline) return <Offline part={part} />;
-  if (on?.error)
+  if (on?.error) {
     return <Failed part={part} reason={describeError(on.error)} onRetry={on.refetch} />;
+  }
   return <Waiting on={on} rows={rows} part={part} />;
 }
 

@@ -1,4 +1,5 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
+
 import { AccountScope } from '@/navigation/AccountScope';
 
 import { Lookup } from '../Lookup';

@@ -17,8 +17,9 @@ export function CollectionBadges({ collection }: { collection: Collection }): Re
 }
 
 function Visibility({ collection }: { collection: Collection }): ReactElement {
-  if (useIsStillPublic(collection))
+  if (useIsStillPublic(collection)) {
     return <Badge tone="warm" icon="earth" text="Still public until it syncs" />;
+  }
   if (collection.isPublic) return <Badge icon="earth" text="Public" />;
   return <Badge tone="secondary" icon="lock-closed" text="Private" />;
 }

@@ -38,8 +38,9 @@ export function ManualAddScreen({ route, navigation }: ScreenProps<'ManualAdd'>)
       showToast('That barcode belongs to this album');
       void cover.withdraw();
     }
-    for (const list of ['search', 'discography', 'discover'] as const)
+    for (const list of ['search', 'discography', 'discover'] as const) {
       void queries.invalidateQueries({ queryKey: [list] });
+    }
     open(albumId, release);
   }
 

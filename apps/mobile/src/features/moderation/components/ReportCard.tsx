@@ -64,14 +64,16 @@ function ReportedReview({ authorId, albumId }: ReviewId): ReactElement {
     watchReview(client, { authorId, albumId }, observer),
   );
 
-  if (review.data === undefined)
+  if (review.data === undefined) {
     return (
       <Bleed>
         <Pending on={review} rows={1} part="The review" />
       </Bleed>
     );
-  if (review.data === null)
+  }
+  if (review.data === null) {
     return <Text color="secondary">The author has deleted this review.</Text>;
+  }
   return (
     <>
       <ReviewByline review={review.data} author={author} />

@@ -33,8 +33,9 @@ it('never lets a late reply replace a newer one', async () => {
   const send = fetch;
   let deliver;
   const slow = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
-    if (String(request?.body).includes('agaetis'))
+    if (String(request?.body).includes('agaetis')) {
       await new Promise((resolve) => (deliver = resolve));
+    }
     return send(url, request);
   });
   await searchFor('agaetis');

@@ -8,7 +8,8 @@ const LOCAL_ONLY = 'Only albums saved on this phone are searched.';
 
 export function SearchNotices({ isLocal }: { isLocal: boolean }): ReactElement {
   const isOnline = useIsOnline();
-  if (isLocal && isOnline)
+  if (isLocal && isOnline) {
     return <Notice inset text={`The catalogue can’t be reached. ${LOCAL_ONLY}`} />;
+  }
   return <OfflineBanner consequence={LOCAL_ONLY} />;
 }

@@ -29,10 +29,11 @@ export function SaleReportScreen({ route, navigation }: ScreenProps<'SaleReport'
     async onSubmit(sale, release) {
       if (!filed.data) throw new Unreachable();
       const id = nextSaleReportId(albumId, filed.data);
-      if (!id)
+      if (!id) {
         throw new Refusal(
           `You can report ${LIMITS.saleReportsPerAlbum} sales of an album. Delete one first.`,
         );
+      }
 
       await reportSale(client, { id, albumId }, sale).catch((error: unknown) => {
         if (error instanceof Refusal) filed.changed();
