@@ -59,3 +59,11 @@ it('explains a denied camera, and takes the barcode as printed', async () => {
 
   await expectToSee('Add to shelf');
 });
+
+it('starts the camera once it has been allowed in the phone’s settings', async () => {
+  phone.camera.requestAccess.mockResolvedValueOnce(false);
+
+  await tap('Scan a barcode', 'Try again');
+
+  expect(await screen.findByLabelText('Camera')).toBeOnTheScreen();
+});

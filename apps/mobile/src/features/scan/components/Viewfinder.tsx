@@ -1,5 +1,5 @@
 import { colors, radii } from '@cratefold/theme';
-import { EmptyState, Text } from '@cratefold/ui';
+import { Button, EmptyState, Text } from '@cratefold/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
@@ -36,7 +36,9 @@ export function Viewfinder({ onRead }: { onRead: (barcode: string) => void }): R
           tone: 'secondary',
           onPress: () => Linking.openSettings(),
         }}
-      />
+      >
+        <Button tone="ghost" label="Try again" onPress={() => access.refetch()} />
+      </EmptyState>
     );
   }
   return (
