@@ -1,18 +1,23 @@
-import { isCollection, QUEUE, SHELF, type ListId, type Log } from '@cratefold/contracts';
+import { isCollection, QUEUE, SHELF, type ListId } from '@cratefold/contracts';
 import { Button, Inline } from '@cratefold/ui';
 import { useState, type ReactElement } from 'react';
 
 import { AddToCollectionSheet } from '@/features/collections';
 import { RateSheet, useMyLog } from '@/features/logs';
 import { OwnItSheet } from '@/features/shelf';
-import { useLibrary, useListEditor } from '@/member';
+import { useLibrary, useListEditor, useMember } from '@/member';
 import { useAppNavigation, type Routes } from '@/navigation/routes';
+import { useStore } from '@/state/Store';
 
 import { ActionTile } from './ActionTile';
 
-function rateLabel(log: Log | null | undefined): string {
-  if (!log) return 'Log or rate';
-  return log.rating === null ? 'Logged' : `Rated ${log.rating}`;
+function useListening(albumId: string): { isLogged: boolean; label: string } {
+  const { data: log } = useMyLog(albumId);
+  // Until the log arrives, and offline, the phone knows only whether there is one.
+  const isHeard = useStore(useMember().heard, (heard) => heard?.ids.has(albumId) ?? false);
+  const isLogged = log === undefined ? isHeard : log !== null;
+  if (!isLogged) return { isLogged, label: 'Log or rate' };
+  return { isLogged, label: log?.rating ? `Rated ${log.rating}` : 'Logged' };
 }
 
 function useListsHolding(albumId: string): ListId[] {
@@ -24,7 +29,7 @@ function useListsHolding(albumId: string): ListId[] {
 
 export function AlbumActions({ albumId, scannedBarcode }: Routes['Album']): ReactElement {
   const navigation = useAppNavigation();
-  const { data: log } = useMyLog(albumId);
+  const listening = useListening(albumId);
   const queue = useListEditor(QUEUE);
   const holders = useListsHolding(albumId);
   const isQueued = holders.includes(QUEUE);
@@ -38,8 +43,8 @@ export function AlbumActions({ albumId, scannedBarcode }: Routes['Album']): Reac
       <Inline wrap>
         <Button
           grow
-          icon={log ? 'star' : 'star-outline'}
-          label={rateLabel(log)}
+          icon={listening.isLogged ? 'star' : 'star-outline'}
+          label={listening.label}
           onPress={() => setSheet('rate')}
         />
         <Button

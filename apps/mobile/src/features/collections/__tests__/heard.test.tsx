@@ -60,3 +60,11 @@ it('says that viewing by rating waits for a connection, and sorts when there is 
 
   await expectOrder(['Arc', 'Zuma', 'Moon']);
 });
+
+it('shows a heard album as logged offline', async () => {
+  await restartOffline();
+
+  await tap('Best', 'Arc');
+
+  await expectToSee('Logged');
+});
