@@ -51,6 +51,7 @@ async function shootStates(app: Preview, name: string, approach: Step, open: Ste
     () => undefined,
   );
   await open(app);
+  await app.scroll(400);
   await app.shoot(`states/${name}-loading`);
 
   // Past the deadline of a request, the pause before its retry, and the deadline of that.

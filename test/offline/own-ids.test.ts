@@ -1,6 +1,6 @@
 import { deleteLog, rateAlbum } from '@cratefold/api';
 import { paths } from '@cratefold/contracts';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAlbums } from '../support/builders';
 import { createMember } from '../support/clients';

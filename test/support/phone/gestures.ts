@@ -69,7 +69,7 @@ export async function drag(listLabel: string, from: number, to: number) {
 }
 
 /** The list of the screen that is in view. */
-function listInView() {
+export function listInView() {
   return screen.UNSAFE_getAllByType(List).findLast((list) => !isHiddenFromAccessibility(list));
 }
 

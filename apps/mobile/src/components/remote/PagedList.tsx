@@ -7,13 +7,19 @@ import type { RemoteList } from '@/hooks/remote';
 import { Pending } from './Pending';
 import { RetryNotice } from './RetryNotice';
 import { usePullToRefresh } from './usePullToRefresh';
+import type { ScrollKeeper } from './useScrollKeeper';
 
-interface PagedListProps<Item> {
+/** What a screen puts round a list that another feature fills. */
+export interface ListFrame {
+  header?: ReactElement;
+  scroll?: ScrollKeeper;
+}
+
+interface PagedListProps<Item> extends ListFrame {
   list: RemoteList<Item>;
   keyOf: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactElement;
-  header?: ReactElement;
 }
 
 /** A list from the server with all its states, pull to refresh, and more as it scrolls. */
@@ -23,6 +29,7 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  scroll,
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = usePullToRefresh(list.refetch);
   return (
@@ -35,6 +42,7 @@ export function PagedList<Item>({
       ListFooterComponent={<Footer list={list} />}
       onEndReached={list.error ? null : list.loadMore}
       refreshControl={refreshControl}
+      {...scroll}
     />
   );
 }

@@ -3,7 +3,7 @@ import { LIMITS, type Collection } from '@cratefold/contracts';
 import { EmptyState } from '@cratefold/ui';
 import { useState, type ReactElement } from 'react';
 
-import { PagedList } from '@/components/remote/PagedList';
+import { PagedList, type ListFrame } from '@/components/remote/PagedList';
 import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/member';
 import { useAppNavigation } from '@/navigation/routes';
@@ -13,10 +13,8 @@ import { CollectionRow } from './CollectionRow';
 export function PublicCollections({
   uid,
   header,
-}: {
-  uid: string;
-  header: ReactElement;
-}): ReactElement {
+  scroll,
+}: ListFrame & { uid: string }): ReactElement {
   const { client } = useMember();
   const navigation = useAppNavigation();
   const [count, setCount] = useState<number>(LIMITS.pageSize);
@@ -41,6 +39,7 @@ export function PublicCollections({
           }
         />
       )}
+      scroll={scroll}
       header={header}
       empty={
         <EmptyState

@@ -7,12 +7,12 @@ import { useState, type ReactElement } from 'react';
 import { AlbumRow } from '@/components/albums/AlbumRow';
 import { RATING_FILTERS, yearFilters } from '@/components/forms/options';
 import { Stars } from '@/components/ratings/Stars';
-import { PagedList } from '@/components/remote/PagedList';
+import { PagedList, type ListFrame } from '@/components/remote/PagedList';
 import { usePages } from '@/hooks/usePages';
 import { useAlbumSummary, useMember } from '@/member';
 import { formatDate } from '@/services/locale';
 
-export function HeardAlbums({ uid, header }: { uid: string; header: ReactElement }): ReactElement {
+export function HeardAlbums({ uid, header, scroll }: ListFrame & { uid: string }): ReactElement {
   const { client } = useMember();
   const [rating, setRating] = useState<number | null>(null);
   const [year, setYear] = useState<number | null>(null);
@@ -29,6 +29,7 @@ export function HeardAlbums({ uid, header }: { uid: string; header: ReactElement
       list={logs}
       keyOf={(log) => log.albumId}
       renderItem={(log) => <LogRow log={log} />}
+      scroll={scroll}
       header={
         <>
           {header}

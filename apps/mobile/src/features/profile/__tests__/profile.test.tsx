@@ -1,6 +1,7 @@
 import { Refusal, Unreachable } from '@cratefold/api';
 import { paths } from '@cratefold/contracts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createAlbum } from '@test/builders';
 import { createMember } from '@test/clients';
 import {
@@ -9,6 +10,7 @@ import {
   expectNotToSee,
   expectToSee,
   launch,
+  listInView,
   searchFor,
   tap,
   type,
@@ -30,6 +32,19 @@ it('lists a followed artist', async () => {
   await tap('Profile', 'Artists: 1');
 
   await expectToSee(artist.name);
+});
+
+it('stays where it was scrolled to when another tab is chosen', async () => {
+  await tap('Profile');
+  await expectToSee('No reviews yet');
+  fireEvent.scroll(listInView(), { nativeEvent: { contentOffset: { y: 240 } } });
+
+  await tap('Heard');
+  fireEvent(listInView(), 'layout', { nativeEvent: { layout: {} } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+    expect.objectContaining({ y: 240 }),
+  );
 });
 
 describe('editing', () => {

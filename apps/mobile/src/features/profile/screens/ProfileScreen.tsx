@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { BackScreen } from '@/components/BackScreen';
 import { Loaded } from '@/components/remote/Loaded';
+import { useScrollKeeper } from '@/components/remote/useScrollKeeper';
 import { PublicCollections } from '@/features/collections';
 import { HeardAlbums } from '@/features/logs';
 import { MemberReviews } from '@/features/reviews';
@@ -49,6 +50,7 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
 
 function ProfileBody({ profile }: { profile: Profile }): ReactElement {
   const [tab, setTab] = useState<keyof typeof TABS>('reviews');
+  const scroll = useScrollKeeper();
   const TabList = LISTS[tab];
   const header = (
     <Stack gap="lg">
@@ -56,5 +58,5 @@ function ProfileBody({ profile }: { profile: Profile }): ReactElement {
       <Segments options={optionsFrom(TABS)} value={tab} onChange={setTab} />
     </Stack>
   );
-  return <TabList uid={profile.id} header={header} />;
+  return <TabList uid={profile.id} header={header} scroll={scroll} />;
 }
