@@ -5,6 +5,7 @@ import last from 'lodash/last';
 import type { UserClient } from './client';
 import { WHOLE_LIST_SECONDS } from './shared/deadline';
 import { getAll, getCount } from './shared/read';
+import { stillPresent } from './shared/still-present';
 
 const SOURCES = { heard: paths.logs, followees: paths.following };
 
@@ -34,7 +35,9 @@ export async function pullOwnIds(
   ]);
 
   const ids = new Set([...copy.ids, ...added.map(({ id }) => id)]);
-  // A removal on another phone leaves nothing to find, so it shows only as a wrong count.
-  if (copy !== NONE && ids.size !== count) return pullOwnIds(client, name);
-  return { ids, newestAt: last(added)?.createdAt ?? copy.newestAt };
+  const newestAt = last(added)?.createdAt ?? copy.newestAt;
+  if (copy === NONE || ids.size === count) return { ids, newestAt };
+
+  const present = new Set(await stillPresent(all, [...ids]));
+  return present.size === count ? { ids: present, newestAt } : pullOwnIds(client, name);
 }

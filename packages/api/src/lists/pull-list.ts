@@ -17,6 +17,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { UserClient } from '../client';
 import { WHOLE_LIST_SECONDS } from '../shared/deadline';
 import { getAll, getOne } from '../shared/read';
+import { stillPresent } from '../shared/still-present';
 import { watchAll, type Observer, type Unsubscribe } from '../shared/watch';
 
 interface Head extends CollectionDetails, Stamps {
@@ -81,6 +82,15 @@ async function pullEntries({ db, uid }: UserClient, head: Head, copy?: List): Pr
     WHOLE_LIST_SECONDS,
   );
   const merged = uniqBy([...changed, ...copy.entries], 'id');
-  // A removal leaves nothing to find, so it shows only as a list that is too long.
-  return merged.length === head.size ? merged : getAll(entries, WHOLE_LIST_SECONDS);
+  if (merged.length === head.size) return merged;
+
+  const present = new Set(
+    await stillPresent(
+      entries,
+      merged.map(({ id }) => id),
+    ),
+  );
+  // Still the wrong size, so the list has changed again meanwhile, or the copy is damaged.
+  if (present.size !== head.size) return getAll(entries, WHOLE_LIST_SECONDS);
+  return merged.filter(({ id }) => present.has(id));
 }
