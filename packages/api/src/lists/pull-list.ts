@@ -10,15 +10,18 @@ import {
   type ListId,
   type Stamps,
 } from '@cratefold/contracts';
-import { collection, query, where } from 'firebase/firestore';
+import { collection, query, where, type Query } from 'firebase/firestore';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import type { UserClient } from '../client';
+import { Unreachable } from '../errors';
 import { WHOLE_LIST_SECONDS } from '../shared/deadline';
-import { getAll, getOne } from '../shared/read';
+import { getAll, getCount, getOne } from '../shared/read';
 import { stillPresent } from '../shared/still-present';
 import { watchAll, type Observer, type Unsubscribe } from '../shared/watch';
+
+const READ_TRIES = 3;
 
 interface Head extends CollectionDetails, Stamps {
   id: ListId;
@@ -75,12 +78,9 @@ export async function pullList(
 
 async function pullEntries({ db, uid }: UserClient, head: Head, copy?: List): Promise<Entry[]> {
   const entries = collection(db, entriesPath(uid, head.id));
-  if (!copy) return getAll(entries, WHOLE_LIST_SECONDS);
+  if (!copy) return getEntries(entries);
 
-  const changed = await getAll<Entry>(
-    query(entries, where('revision', '>', copy.revision)),
-    WHOLE_LIST_SECONDS,
-  );
+  const changed = await getEntries(query(entries, where('revision', '>', copy.revision)));
   const merged = uniqBy([...changed, ...copy.entries], 'id');
   if (merged.length === head.size) return merged;
 
@@ -91,6 +91,21 @@ async function pullEntries({ db, uid }: UserClient, head: Head, copy?: List): Pr
     ),
   );
   // Still the wrong size, so the list has changed again meanwhile, or the copy is damaged.
-  if (present.size !== head.size) return getAll(entries, WHOLE_LIST_SECONDS);
+  if (present.size !== head.size) return getEntries(entries);
   return merged.filter(({ id }) => present.has(id));
+}
+
+/**
+ * Edits are built on what this gives, and a query that runs beside another phone's edit can come back
+ * an entry short. A count takes another road to the server, so the two must agree.
+ */
+async function getEntries(matching: Query): Promise<Entry[]> {
+  for (let tries = 0; tries < READ_TRIES; tries += 1) {
+    const [entries, count] = await Promise.all([
+      getAll<Entry>(matching, WHOLE_LIST_SECONDS),
+      getCount(matching),
+    ]);
+    if (entries.length === count) return entries;
+  }
+  throw new Unreachable();
 }
