@@ -94,6 +94,8 @@ it('ends with both devices equal to the server, nothing doubled and no edit lost
 
     const made = await play(steps, devices, crate.id);
     await Promise.all(devices.map((device) => device.sync()));
+    // On the emulator, a listener can miss a commit that lands as another query starts or stops.
+    for (const device of devices) device.goOnline();
 
     const { name, size } = await read(crate.path);
     const { docs } = await db.collection(crate.itemsPath).orderBy('position').get();
