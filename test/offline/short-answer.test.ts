@@ -1,4 +1,4 @@
-import { pullList } from '@cratefold/api';
+import { pullList, sendEdit } from '@cratefold/api';
 import { QuerySnapshot } from 'firebase/firestore';
 
 import { adding, createCollection, editElsewhere } from '../support/builders';
@@ -29,4 +29,13 @@ it('fails like a lost connection when the answers stay short', async () => {
   answers().mockReturnValue([]);
 
   await expect(pullList(member, crate.id)).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+it('stops trying to send an edit when its pulls never catch up with the server', async () => {
+  const copy = await pullList(member, crate.id);
+  const edit = { type: 'remove', entryId: 'a', listId: crate.id, at: Date.now() };
+
+  const sending = sendEdit(member, 'phone', edit, { ...copy, revision: 99 });
+
+  await expect(sending).rejects.toMatchObject({ code: 'unavailable' });
 });

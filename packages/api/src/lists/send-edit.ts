@@ -13,12 +13,15 @@ import {
 import { doc, serverTimestamp, type Transaction } from 'firebase/firestore';
 
 import type { UserClient } from '../client';
-import { Refusal } from '../errors';
+import { Refusal, Unreachable } from '../errors';
 import { WHOLE_LIST_SECONDS } from '../shared/deadline';
 import { write } from '../shared/write';
 import { pullList } from './pull-list';
 
 const STALE = 'stale';
+
+/** After this many, the caller waits and reconnects, so that a stuck pull is not repeated flat out. */
+const SEND_TRIES = 5;
 
 /**
  * Applies an edit to the server's list, and gives that list afterwards. While the revisions agree,
@@ -28,15 +31,19 @@ export async function sendEdit(
   client: UserClient,
   deviceId: string,
   edit: Edit,
-  copy: List | undefined,
+  lastCopy: List | undefined,
 ): Promise<List | undefined> {
-  const outcome = await write(
-    client,
-    (transaction) => tryEdit(client, transaction, { deviceId, edit, copy }),
-    WHOLE_LIST_SECONDS,
-  );
-  if (outcome !== STALE) return outcome;
-  return sendEdit(client, deviceId, edit, await pullList(client, edit.listId, copy));
+  let copy = lastCopy;
+  for (let tries = 0; tries < SEND_TRIES; tries += 1) {
+    const outcome = await write(
+      client,
+      (transaction) => tryEdit(client, transaction, { deviceId, edit, copy }),
+      WHOLE_LIST_SECONDS,
+    );
+    if (outcome !== STALE) return outcome;
+    copy = await pullList(client, edit.listId, copy);
+  }
+  throw new Unreachable();
 }
 
 async function tryEdit(
